@@ -1,0 +1,68 @@
+// Packages that ship ES modules or JSX, matched by prefix.
+const UNTRANSPILED_PACKAGES = [
+  ...['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', 'nativewind', '@gorhom', '@likashefqet'],
+  ...['supercluster', 'kdbush', 'geokdbush', 'flatbush', 'flatqueue', 'tinyqueue', 'cheap-ruler', 'p-timeout'],
+];
+
+const baseProject = {
+  testEnvironment: '<rootDir>/tests/support/jest/environment.cjs',
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+};
+
+function createPhoneProject({ displayName, platform, directories, usesFunctionsEmulator }) {
+  return {
+    ...baseProject,
+    displayName,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests'],
+    testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js?(x)`),
+    resolver: '<rootDir>/tests/support/jest/resolver.cjs',
+    moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/jest/emptyStylesheet.js' },
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'], usesFunctionsEmulator },
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/jest/seedProperties.js',
+      '<rootDir>/tests/support/jest/setUpPhone.js',
+    ],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
+  };
+}
+
+const nodeProject = {
+  ...baseProject,
+  displayName: 'node',
+  roots: ['functions', 'rules', 'utils', 'scripts', 'dev', 'locales'].map(
+    (directory) => `<rootDir>/tests/${directory}`,
+  ),
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/seedProperties.js'],
+  transform: {
+    '\\.js$': ['babel-jest', { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }],
+  },
+};
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    nodeProject,
+    createPhoneProject({
+      displayName: 'app',
+      platform: 'android',
+      directories: ['app', 'components', 'hooks', 'context', 'services'],
+    }),
+    ...['android', 'ios'].map((platform) =>
+      createPhoneProject({
+        displayName: platform,
+        platform,
+        directories: ['acceptance'],
+        usesFunctionsEmulator: false,
+      }),
+    ),
+  ],
+};

@@ -1,0 +1,1 @@
+export { FieldValue, Timestamp } from 'firebase-admin/firestore';
