@@ -1,0 +1,80 @@
+import { defineCallable } from '../core/definitions.js';
+import { readRateLimit } from '../core/rateLimit.js';
+import { createAccountMissingRefusal, createRefusal } from '../core/refusals.js';
+import { runTransaction } from '../core/runTransaction.js';
+import { REPORT_POINTS } from '../domain/points.js';
+import { getExpiresAtMs, isReportExpired, REPORT_RATE_LIMIT, submitReportSchema } from '../domain/reports.js';
+import { applyPoints } from '../rewards/applyPoints.js';
+import { createReportFields } from './createReportFields.js';
+import { getAuthorRefusal } from './getAuthorRefusal.js';
+import { getUploadReference } from './photoUploads.js';
+import { readDuplicateReport } from './readDuplicateReport.js';
+import { readSubmissionState } from './readSubmissionState.js';
+import { writeReport } from './writeReport.js';
+
+function createDailyLimitRefusal(retryAfterMs) {
+  const message = `At most ${REPORT_RATE_LIMIT.maxEventCount} reports are allowed in 24 hours`;
+  return createRefusal('resource-exhausted', 'daily_limit_reached', message, { retryAfterMs });
+}
+
+function readUploads(transaction, { firestore, uid, reportId, photoCount }) {
+  return Promise.all(
+    Array.from({ length: photoCount ?? 0 }, (_value, photoIndex) =>
+      transaction.get(getUploadReference(firestore, { userId: uid, reportId, photoIndex })),
+    ),
+  );
+}
+
+async function createReport(transaction, { firestore, uid, input, nowMs }) {
+  const { reportId, category, lat, lng, note, photoCount } = input;
+  const { userSnapshot, reportSnapshot, isSubmitted } = await readSubmissionState(transaction, {
+    firestore,
+    uid,
+    reportId,
+  });
+  if (!userSnapshot.exists) return createAccountMissingRefusal();
+
+  // A retry must succeed even when the first request used the last of the daily limit or now counts as its duplicate.
+  const createdResult = { submissionResult: 'created', reportId };
+  if (reportSnapshot.exists) return getAuthorRefusal(reportSnapshot, uid) ?? createdResult;
+  if (isSubmitted) return createdResult;
+
+  const rateLimit = await readRateLimit(transaction, { ...REPORT_RATE_LIMIT, firestore, subject: uid, nowMs });
+  if (rateLimit.retryAfterMs > 0) return createDailyLimitRefusal(rateLimit.retryAfterMs);
+
+  const createdAtMs = nowMs - Math.max(input.captureAgeMs ?? 0, 0);
+  const isExpired = isReportExpired({ expiresAtMs: getExpiresAtMs(category, createdAtMs) }, nowMs);
+  const duplicate = isExpired
+    ? null
+    : await readDuplicateReport(transaction, { firestore, uid, candidate: input, nowMs });
+  if (duplicate && !input.allowDuplicate) return { submissionResult: 'duplicate', reportId: duplicate.id };
+
+  const uploads = await readUploads(transaction, { firestore, uid, reportId, photoCount });
+  const missingIndex = uploads.findIndex((upload) => !upload.exists);
+  if (missingIndex !== -1) {
+    return createRefusal('failed-precondition', 'photo_missing', `No upload exists for photoIndex ${missingIndex}`);
+  }
+
+  // Nobody can check an expired report, and repeating one's own report tells the community nothing new.
+  const delta = isExpired || duplicate?.isOwnReport ? 0 : REPORT_POINTS;
+  const changes = {
+    ...createReportFields({ authorId: uid, category, lat, lng, createdAtMs }),
+    note,
+    photoUrls: uploads.map((upload) => upload.get('url')),
+    status: isExpired ? 'resolved' : 'active',
+    earnedPoints: applyPoints(transaction, { userSnapshot, delta, reason: 'report', refId: reportId, nowMs }),
+  };
+  writeReport(transaction, { snapshot: reportSnapshot, changes, nowMs });
+  for (const upload of uploads) transaction.delete(upload.ref);
+  rateLimit.recordEvent();
+  return createdResult;
+}
+
+export const submitReport = defineCallable({
+  access: 'user',
+  schema: submitReportSchema,
+  handler({ input, uid }, { firestore, clock }) {
+    const nowMs = clock.getNowMs();
+    return runTransaction(firestore, (transaction) => createReport(transaction, { firestore, uid, input, nowMs }));
+  },
+});

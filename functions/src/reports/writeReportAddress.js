@@ -1,0 +1,34 @@
+import { defineCreateTrigger } from '../core/definitions.js';
+import { runTransaction } from '../core/runTransaction.js';
+import { DEFAULT_LANGUAGE_CODE, getLanguage } from '../domain/languages.js';
+import { writeReport } from './writeReport.js';
+
+async function findAddress({ authorId, lat, lng }, { firestore, geo, logger }) {
+  const author = await firestore.collection('users').doc(authorId).get();
+  const language = getLanguage(author.get('language'))?.code ?? DEFAULT_LANGUAGE_CODE;
+  try {
+    return await geo.reverseGeocode({ lat, lng, language });
+  } catch (error) {
+    logger.error('Geo.reverseGeocode failed; the report keeps a null address', { error: error.message });
+    return null;
+  }
+}
+
+/** Adds the address, in the author's language, to a new report. As a trigger it keeps the gazetteer out of `submitReport`. */
+export const writeReportAddress = defineCreateTrigger({
+  document: 'reports/{reportId}',
+  options: { memory: '1GiB' },
+  async handler({ reportId }, dependencies) {
+    const { firestore, clock } = dependencies;
+    const reference = firestore.collection('reports').doc(reportId);
+    const report = (await reference.get()).data();
+    if (!report || report.address) return;
+    const address = await findAddress(report, dependencies);
+    if (!address) return;
+
+    await runTransaction(firestore, async (transaction) => {
+      const snapshot = await transaction.get(reference);
+      if (snapshot.exists) writeReport(transaction, { snapshot, changes: { address }, nowMs: clock.getNowMs() });
+    });
+  },
+});
