@@ -1,0 +1,90 @@
+import ngeohash from 'ngeohash';
+
+// A range is `{ start, end }`, and contains every geohash with `start <= geohash <= end`.
+// An interval is `{ first, last }`: the same, as integer geohashes of MAX_BIT_DEPTH bits.
+
+export const MAX_RANGE_COUNT = 8;
+const MAX_CELL_COUNT = 1000;
+const BITS_PER_CHARACTER = 5;
+/** Cells of 38 by 19 m. */
+const MAX_BIT_DEPTH = 8 * BITS_PER_CHARACTER;
+const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
+/** Sorts after every character of the alphabet, so `prefix + '~'` follows all geohashes with that prefix. */
+const PREFIX_TERMINATOR = '~';
+
+function formatGeohash(integerGeohash) {
+  const digits = integerGeohash.toString(32).padStart(MAX_BIT_DEPTH / BITS_PER_CHARACTER, '0');
+  return Array.from(digits, (digit) => GEOHASH_ALPHABET[parseInt(digit, 32)]).join('');
+}
+
+function parseGeohash(geohash) {
+  return [...geohash].reduce((value, character) => value * 32 + GEOHASH_ALPHABET.indexOf(character), 0);
+}
+
+function getCellInterval(cell, bitDepth) {
+  const cellSize = 2 ** (MAX_BIT_DEPTH - bitDepth);
+  return { first: cell * cellSize, last: (cell + 1) * cellSize - 1 };
+}
+
+/** Splits the sorted `intervals` at their largest gaps, which minimises the area that the ranges add to them. */
+function mergeIntervals(unsortedIntervals, maxRangeCount) {
+  if (unsortedIntervals.length === 0) return [];
+  const intervals = [...unsortedIntervals].sort((a, b) => a.first - b.first);
+  const splitIndexes = intervals
+    .slice(1)
+    .map(({ first }, previousIndex) => ({ index: previousIndex + 1, gap: first - intervals[previousIndex].last - 1 }))
+    .filter(({ gap }) => gap > 0)
+    .sort((a, b) => b.gap - a.gap)
+    .slice(0, maxRangeCount - 1)
+    .map(({ index }) => index)
+    .sort((a, b) => a - b);
+
+  const endIndexes = [...splitIndexes, intervals.length];
+  return [0, ...splitIndexes].map((startIndex, rangeIndex) => ({
+    start: formatGeohash(intervals[startIndex].first),
+    end: formatGeohash(intervals[endIndexes[rangeIndex] - 1].last) + PREFIX_TERMINATOR,
+  }));
+}
+
+export function splitAtAntimeridian(bounds) {
+  if (bounds.west <= bounds.east) return [bounds];
+  return [
+    { ...bounds, east: 180 },
+    { ...bounds, west: -180 },
+  ];
+}
+
+function estimateCellCount(boxes, bitDepth) {
+  const cellsPerAxis = 2 ** (bitDepth / 2);
+  const countBoxCells = ({ south, west, north, east }) =>
+    (((north - south) / 180) * cellsPerAxis + 1) * (((east - west) / 360) * cellsPerAxis + 1);
+  return boxes.reduce((cellCount, box) => cellCount + countBoxCells(box), 0);
+}
+
+/** Returns at most `maxRangeCount` sorted, disjoint ranges that contain every coordinate in `bounds`. */
+export function getGeohashRanges(bounds, maxRangeCount = MAX_RANGE_COUNT) {
+  const boxes = splitAtAntimeridian(bounds);
+  let bitDepth = MAX_BIT_DEPTH;
+  while (estimateCellCount(boxes, bitDepth) > MAX_CELL_COUNT) bitDepth -= 2;
+
+  const intervals = boxes
+    .flatMap(({ south, west, north, east }) => ngeohash.bboxes_int(south, west, north, east, bitDepth))
+    .map((cell) => getCellInterval(cell, bitDepth));
+  return mergeIntervals(intervals, maxRangeCount);
+}
+
+/** Returns at most `maxRangeCount` sorted, disjoint ranges that contain `cells`: geohashes of one length, up to 8. */
+export function getRangesForCells(cells, maxRangeCount = MAX_RANGE_COUNT) {
+  const intervals = cells.map((cell) => getCellInterval(parseGeohash(cell), cell.length * BITS_PER_CHARACTER));
+  return mergeIntervals(intervals, maxRangeCount);
+}
+
+export function isGeohashInRanges(geohash, ranges) {
+  return ranges.some(({ start, end }) => geohash >= start && geohash <= end);
+}
+
+export function areBoundsCovered(bounds, ranges) {
+  return getGeohashRanges(bounds, Infinity).every((requiredRange) =>
+    ranges.some(({ start, end }) => start <= requiredRange.start && end >= requiredRange.end),
+  );
+}
