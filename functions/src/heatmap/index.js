@@ -1,0 +1,1 @@
+export { updateHeatmap } from './updateHeatmap.js';

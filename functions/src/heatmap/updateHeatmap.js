@@ -1,0 +1,38 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { defineScheduledJob } from '../core/definitions.js';
+import { readPages } from '../maintenance/readPages.js';
+import { markHeatmapChange } from './markHeatmapChange.js';
+import { recountTiles } from './recountTiles.js';
+
+const PAGE_SIZE = 500;
+
+async function markAgeingTiles(firestore, nowMs) {
+  const query = firestore.collection('heatmapTiles').where('recountAt', '<=', Timestamp.fromMillis(nowMs));
+  for await (const tiles of readPages(query.select('recountAt'), PAGE_SIZE)) {
+    const batch = firestore.batch();
+    tiles.forEach((tile) => markHeatmapChange(batch, { firestore, geohash: tile.id }));
+    await batch.commit();
+  }
+}
+
+/** A change is deleted only after its tile and that tile's ancestors are written, so the next run repeats a failed one. */
+async function recountChangedTiles(firestore, nowMs) {
+  for await (const changes of readPages(firestore.collection('heatmapChanges').orderBy('tileId'), PAGE_SIZE)) {
+    const tileIds = [...new Set(changes.map((change) => change.get('tileId')))];
+    await recountTiles(firestore, tileIds, nowMs);
+    const batch = firestore.batch();
+    changes.forEach((change) => batch.delete(change.ref));
+    await batch.commit();
+  }
+}
+
+export const updateHeatmap = defineScheduledJob({
+  schedule: 'every 5 minutes',
+  // One run at a time: an overlapping run could overwrite a tile with an older count.
+  options: { maxInstances: 1, concurrency: 1, memory: '1GiB', timeoutSeconds: 280 },
+  async handler({ firestore, clock }) {
+    const nowMs = clock.getNowMs();
+    await markAgeingTiles(firestore, nowMs);
+    await recountChangedTiles(firestore, nowMs);
+  },
+});

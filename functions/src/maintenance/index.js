@@ -1,0 +1,2 @@
+export { deleteExpiredData } from './deleteExpiredData.js';
+export { expireReports } from './expireReports.js';

@@ -1,0 +1,1 @@
+export { moderateReport } from './moderateReport.js';

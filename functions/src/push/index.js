@@ -1,0 +1,2 @@
+export { clearPushToken } from './clearPushToken.js';
+export { registerPushToken } from './registerPushToken.js';
