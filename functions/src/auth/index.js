@@ -1,0 +1,2 @@
+export { requestSignInCode } from './requestSignInCode.js';
+export { verifySignInCode } from './verifySignInCode.js';
