@@ -1,0 +1,3 @@
+export { deleteAccount } from './deleteAccount.js';
+export { exportUserData } from './exportUserData.js';
+export { finishAccountDeletions } from './finishAccountDeletions.js';
