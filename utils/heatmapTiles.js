@@ -1,16 +1,9 @@
 import ngeohash from 'ngeohash';
+import { splitAtAntimeridian } from '../functions/src/domain/geohashRanges.js';
 import { TILE_PRECISIONS } from '../functions/src/domain/heatmap.js';
 
 /** The most documents that one view reads. The coarsest precision covers the earth with this many tiles. */
 export const MAX_TILE_COUNT = 32;
-
-function splitAtAntimeridian(bounds) {
-  if (bounds.west <= bounds.east) return [bounds];
-  return [
-    { ...bounds, east: 180 },
-    { ...bounds, west: -180 },
-  ];
-}
 
 function listTileIds(bounds, precision) {
   const tileIds = splitAtAntimeridian(bounds).flatMap(({ south, west, north, east }) =>
