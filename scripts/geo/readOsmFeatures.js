@@ -18,7 +18,7 @@ function splitAtMissingNodes(coordinates) {
 }
 
 /**
- * Returns the nodes, ways and relations for which `filter(tags)` is true, as `{ id, type, tags, lines }`.
+ * Returns the nodes, ways and relations for which `filter(tags, type)` is true, as `{ id, type, tags, lines }`.
  * `lines` is an array of coordinate arrays: one coordinate for a node, and the outer members for a relation.
  * The file is streamed three times, so memory grows with the selected features and not with the extract.
  */
@@ -28,7 +28,7 @@ export async function readOsmFeatures(extractPath, { filter, onProgress = () => 
 
   const elements = [];
   await runPass(0, (element) => {
-    if (element.tags && filter(element.tags)) elements.push(element);
+    if (element.tags && filter(element.tags, element.type)) elements.push(element);
   });
 
   const memberWayIds = elements.flatMap((element) => getMemberIds(element, 'way'));

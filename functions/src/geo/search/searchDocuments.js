@@ -1,0 +1,38 @@
+import { removeArticle, tokenize } from './tokenize.js';
+
+/** An entry that has a text as its name ranks above one that has it as an old or alternative name. */
+const ALIAS_COST = 0.2;
+
+function listStems(texts) {
+  return [...new Set(texts.flatMap(tokenize).map(removeArticle))];
+}
+
+function listNames({ names = {}, aliases = [] }) {
+  const tokenizedNames = [
+    ...Object.values(names).map((name) => ({ words: tokenize(name), cost: 0 })),
+    ...aliases.map((alias) => ({ words: tokenize(alias), cost: ALIAS_COST })),
+  ];
+  return tokenizedNames.filter(({ words }) => words.length > 0);
+}
+
+/**
+ * Returns one `{ kind, entry, names, localityWords }` for each gazetteer entry. `localityWords` are the words that a
+ * query may add to say where the entry is: its areas, postcode and city.
+ */
+export function createSearchDocuments({ areas, streets, pois, landmarks }) {
+  const areaNamesById = new Map(areas.map((area) => [area.id, Object.values(area.names)]));
+  // Neighbouring entries have the same locality, and share one array.
+  const localityWordsByKey = new Map();
+
+  function getLocalityWords({ areaIds, postalNames = [] }) {
+    const key = [...areaIds, ...postalNames].join();
+    if (!localityWordsByKey.has(key)) {
+      localityWordsByKey.set(key, listStems([...areaIds.flatMap((id) => areaNamesById.get(id)), ...postalNames]));
+    }
+    return localityWordsByKey.get(key);
+  }
+
+  return Object.entries({ area: areas, street: streets, poi: pois, landmark: landmarks }).flatMap(([kind, entries]) =>
+    entries.map((entry) => ({ kind, entry, names: listNames(entry), localityWords: getLocalityWords(entry) })),
+  );
+}

@@ -1,0 +1,79 @@
+// These functions are the allowlist: no other tag value reaches a region. Each returns `undefined` for no value.
+import { LANGUAGE_CODES } from '../../functions/src/domain/languages.js';
+import { normalizeDigits, removeDirectionMarks } from '../../functions/src/domain/text.js';
+import { isArabicScript } from '../../functions/src/geo/names.js';
+
+const ALIAS_KEYS = [
+  ...['alt_name', 'official_name', 'short_name', 'loc_name', 'old_name'].flatMap((key) => [
+    key,
+    ...[...LANGUAGE_CODES, 'ckb'].map((language) => `${key}:${language}`),
+  ]),
+  ...['int_name', 'name:ku', 'name:ar-Latn', 'brand'],
+];
+/** Digits with at most single letters between them. Mappers also put directions and phone numbers in this tag. */
+const INVALID_HOUSE_NUMBER = /^\D*$|\p{L}{2}|\d{6}/u;
+const PHONE_NUMBER = /^\+?[\d(][\d ()./-]+\d$/;
+
+function cleanText(text = '') {
+  return removeDirectionMarks(text).replace(/\s+/g, ' ').trim() || undefined;
+}
+
+function listDistinctTexts(texts) {
+  const distinctTexts = [...new Set(texts.map((text) => cleanText(text)).filter(Boolean))];
+  return distinctTexts.length > 0 ? distinctTexts : undefined;
+}
+
+/** The app's `ku` is Sorani, which is tagged `ckb`. `name:ku` is often Kurmanji, in Latin script. */
+function readTranslatedName(tags, language) {
+  if (language !== 'ku') return cleanText(tags[`name:${language}`]);
+  return cleanText([tags['name:ckb'], tags['name:ku']].find((name) => name && isArabicScript(name)));
+}
+
+/** Returns `{ local }`, with one more property for each of the app's languages whose name differs from it. */
+export function readNames(tags) {
+  const translations = LANGUAGE_CODES.map((language) => [language, readTranslatedName(tags, language)]).filter(
+    ([, name]) => name,
+  );
+  const local = cleanText(tags.name) ?? translations[0]?.[1] ?? cleanText(tags.brand);
+  return local && { local, ...Object.fromEntries(translations.filter(([, name]) => name !== local)) };
+}
+
+/** Returns the names that a search accepts but does not show. */
+export function readAliases(tags) {
+  const names = Object.values(readNames(tags) ?? {});
+  const aliases = ALIAS_KEYS.flatMap((key) => tags[key]?.split(';') ?? []);
+  return listDistinctTexts(aliases.filter((alias) => !names.includes(alias)));
+}
+
+export function readHouseNumber(tags) {
+  const houseNumber = normalizeDigits(tags['addr:housenumber'] ?? '');
+  return INVALID_HOUSE_NUMBER.test(houseNumber) ? undefined : cleanText(houseNumber.replaceAll(';', ', '));
+}
+
+export function readStreetName(tags) {
+  return cleanText(tags['addr:street'] ?? tags['addr:place']);
+}
+
+/** Returns the distinct postcodes and cities in a list of tag sets. */
+export function readPostalNames(tagSets) {
+  return listDistinctTexts(tagSets.flatMap((tags) => [tags['addr:postcode'], tags['addr:city']]));
+}
+
+export function readOpeningHours(tags) {
+  return cleanText(normalizeDigits(tags.opening_hours ?? ''));
+}
+
+/** Returns the first number of the list. Besides `;`, mappers separate full numbers with a slash, hyphen or space. */
+export function readPhone(tags) {
+  const phoneList = normalizeDigits(tags.phone ?? tags['contact:phone'] ?? tags['contact:mobile'] ?? '');
+  const phones = phoneList.split(/[;,،]|(?<=\d{10})[ /-]+(?=\+|\d{10})/).map((phone) => cleanText(phone));
+  return phones.find((phone) => phone && PHONE_NUMBER.test(phone));
+}
+
+/** Returns an http or https URL. The phone opens this value, so other schemes and embedded credentials are dropped. */
+export function readWebsite(tags) {
+  const text = cleanText((tags.website ?? tags['contact:website'])?.split(';')[0]) ?? '';
+  const url = URL.parse(text) ?? URL.parse(`https://${text}`);
+  const isWebUrl = url && ['http:', 'https:'].includes(url.protocol) && url.hostname.includes('.') && !url.username;
+  return isWebUrl ? url.href : undefined;
+}
