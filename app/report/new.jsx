@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { NewReportForm } from '../../components/newReport/NewReportForm.jsx';
+import { SignedInOnly } from '../../components/shell/SignedInOnly.jsx';
+import { Screen } from '../../components/ui/Screen.jsx';
+import { coordinateSchema } from '../../functions/src/domain/commonSchemas.js';
+import { REPORT_POINTS } from '../../functions/src/domain/points.js';
+import { useReportDraft } from '../../hooks/useReportDraft.js';
+
+function DraftLoader({ header }) {
+  const { lat, lng } = useLocalSearchParams();
+  const reportDraft = useReportDraft(coordinateSchema.safeParse({ lat: Number(lat), lng: Number(lng) }).data);
+  if (!reportDraft.draft) return <Screen {...header} />;
+  return <NewReportForm key={reportDraft.draft.id} header={header} reportDraft={reportDraft} />;
+}
+
+/** The optional params `lat` and `lng` place the pin. */
+export default function NewReportScreen() {
+  const { t } = useTranslation();
+  const header = { label: t('newReport.reward', { points: REPORT_POINTS }), title: t('newReport.title') };
+  return (
+    <SignedInOnly {...header} icon="map-marker-plus" message={t('newReport.signInMessage')}>
+      <DraftLoader header={header} />
+    </SignedInOnly>
+  );
+}
