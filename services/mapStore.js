@@ -1,0 +1,46 @@
+import { createStore } from 'zustand';
+import { isGeohashInRanges } from '../functions/src/domain/geohashRanges.js';
+import { estimateViewport } from '../utils/viewport.js';
+import { readJson, writeJson } from './storage.js';
+
+export const VIEWPORT_STORAGE_KEY = 'map.viewport';
+export const REPORTS_STORAGE_KEY = 'map.reports';
+const MAX_LOADED_REPORT_COUNT = 5000;
+/** At most 1 MB. Android limits AsyncStorage to 6 MB, which the Outbox shares. */
+const MAX_STORED_REPORT_COUNT = 500;
+
+/** Until a position or a last area is known, the map spans Germany to Iraq. */
+const DEFAULT_VIEWPORT = estimateViewport({ center: { lat: 42, lng: 27 }, zoom: 3.5 });
+
+/**
+ * Creates the map's store from the last session's viewport and reports, and stores their changes.
+ *
+ * - `reports`: the last loaded reports of every area, most recently loaded first. Some may have expired since.
+ * - `selection`: null, `{ type: 'report', reportId }`, `{ type: 'poi', poi }` or
+ *   `{ type: 'list', coordinate, reports, pois }`
+ */
+export async function loadMapStore() {
+  const [storedViewport, storedReports] = await Promise.all([
+    readJson(VIEWPORT_STORAGE_KEY),
+    readJson(REPORTS_STORAGE_KEY),
+  ]);
+
+  return createStore((set, get) => ({
+    viewport: storedViewport ?? DEFAULT_VIEWPORT,
+    reports: storedReports ?? [],
+    selection: null,
+    setSelection: (selection) => set({ selection }),
+    clearSelection: () => set({ selection: null }),
+    setViewport(viewport) {
+      set({ viewport });
+      writeJson(VIEWPORT_STORAGE_KEY, viewport);
+    },
+    /** Replaces the reports in geohash `ranges` with the server's current `rangeReports`. */
+    replaceReports(ranges, rangeReports) {
+      const otherReports = get().reports.filter((report) => !isGeohashInRanges(report.geohash, ranges));
+      const reports = [...rangeReports, ...otherReports].slice(0, MAX_LOADED_REPORT_COUNT);
+      set({ reports });
+      writeJson(REPORTS_STORAGE_KEY, reports.slice(0, MAX_STORED_REPORT_COUNT));
+    },
+  }));
+}
