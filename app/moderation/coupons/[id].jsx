@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { CouponEditor } from '../../../components/moderation/CouponEditor.jsx';
+import { QueryPlaceholder } from '../../../components/moderation/QueryPlaceholder.jsx';
+import { Screen } from '../../../components/ui/Screen.jsx';
+import { documentIdSchema } from '../../../functions/src/domain/commonSchemas.js';
+import { useLiveDocument } from '../../../hooks/useLiveQuery.js';
+
+export default function EditCouponScreen() {
+  const { t } = useTranslation();
+  const { data: couponId } = documentIdSchema.safeParse(useLocalSearchParams().id);
+  const { record: coupon, ...queryState } = useLiveDocument(couponId && `coupons/${couponId}`);
+  if (coupon) return <CouponEditor key={coupon.id} coupon={coupon} />;
+
+  return (
+    <Screen label={t('moderation.title')} title={t('couponEditor.editTitle')}>
+      <QueryPlaceholder
+        {...queryState}
+        isLoading={Boolean(couponId) && coupon === undefined}
+        emptyState={{ icon: 'tag-off', title: t('couponEditor.notFound') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { CouponEditor } from '../../../components/moderation/CouponEditor.jsx';
+
+export default function NewCouponScreen() {
+  return <CouponEditor />;
+}

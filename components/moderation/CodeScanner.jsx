@@ -1,0 +1,89 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext.jsx';
+import { redemptionCodeSchema } from '../../functions/src/domain/redemptionCodes.js';
+import { usePermission } from '../../hooks/usePermission.js';
+import { playSelectionHaptic } from '../../services/haptics.js';
+import { Banner } from '../ui/Banner.jsx';
+import { Card } from '../ui/Card.jsx';
+import { IconButton } from '../ui/IconButton.jsx';
+import { StateView } from '../ui/StateView.jsx';
+
+const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+
+function Viewfinder({ onScan, onClose }) {
+  const { t } = useTranslation();
+  const { CameraView } = useServices().photos;
+  const [warning, setWarning] = useState(null);
+
+  function handleBarcodeScanned({ data }) {
+    const result = redemptionCodeSchema.safeParse(data);
+    if (result.success) onScan(result.data);
+    else setWarning(t('codeCheck.foreignQrCode'));
+  }
+
+  return (
+    <>
+      <View className="aspect-square w-full items-center justify-center overflow-hidden rounded-[32px] bg-card">
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          onBarcodeScanned={handleBarcodeScanned}
+          onMountError={() => setWarning(t('codeCheck.cameraFailed'))}
+        />
+        <View className="aspect-square w-3/5 rounded-3xl border-4 border-white" />
+        <IconButton
+          icon="close"
+          label={t('codeCheck.stopScanning')}
+          onPress={onClose}
+          className="absolute end-3 top-3"
+        />
+      </View>
+      <Banner
+        icon={warning ? 'alert' : 'qrcode-scan'}
+        tone={warning ? 'warning' : 'accentText'}
+        message={warning ?? t('codeCheck.scanHint')}
+      />
+    </>
+  );
+}
+
+/** A button that turns into a camera view, and calls `onScan(code)` for the first QR code that holds a coupon code. */
+export function CodeScanner({ onScan }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { status, requestPermission, openSystemSettings } = usePermission('camera');
+  const [isScanning, setIsScanning] = useState(false);
+
+  async function startScanning() {
+    Keyboard.dismiss();
+    setIsScanning(await requestPermission());
+  }
+
+  function handleScan(code) {
+    playSelectionHaptic();
+    setIsScanning(false);
+    onScan(code);
+  }
+
+  if (isScanning && isFocused) return <Viewfinder onScan={handleScan} onClose={() => setIsScanning(false)} />;
+
+  return (
+    <>
+      {status === 'denied' && (
+        <Banner
+          icon="camera-off"
+          tone="warning"
+          message={t('codeCheck.cameraDenied')}
+          actionLabel={t('common.openSettings')}
+          onAction={openSystemSettings}
+        />
+      )}
+      <Card aria-label={t('codeCheck.scan')} onPress={startScanning} className="mt-2">
+        <StateView icon="qrcode-scan" title={t('codeCheck.scan')} message={t('codeCheck.scanHint')} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getFieldErrorText } from '../../utils/couponForm.js';
+import { TextField } from '../ui/TextField.jsx';
+
+/** A `TextField` bound to the field `name` of the form `control`. */
+export function FormTextField({ control, name, ...textFieldProps }) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={getFieldErrorText(fieldState.error, t)}
+      {...textFieldProps}
+    />
+  );
+}
