@@ -44,7 +44,7 @@ export function AuthorActions({ report, canEditNote, onDeleted }) {
         <Button
           label={t('report.note.edit')}
           icon="pencil"
-          onPress={() => router.navigate({ pathname: '/report/note', params: { id: report.id } })}
+          onPress={() => router.navigate('/report/note')}
           className="grow"
         />
       )}

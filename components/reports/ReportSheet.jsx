@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../context/AuthContext.jsx';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
+import { DecisionButtons } from '../moderation/DecisionButtons.jsx';
 import { Banner } from '../ui/Banner.jsx';
 import { Button } from '../ui/Button.jsx';
 import { ErrorState } from '../ui/ErrorState.jsx';
+import { SectionLabel } from '../ui/SectionLabel.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
 import { StateView } from '../ui/StateView.jsx';
 import { AuthorActions } from './AuthorActions.jsx';
-import { ModeratorActions } from './ModeratorActions.jsx';
 import { ReportDetails } from './ReportDetails.jsx';
 import { ReportHeader } from './ReportHeader.jsx';
 import { VoteButtons } from './VoteButtons.jsx';
@@ -59,7 +60,12 @@ export function ReportSheet({ reportState, onClose, onHeightChange }) {
             <Banner tone={status === 'removed' ? 'danger' : 'success'} message={t(`report.endedMessage.${status}`)} />
           )}
           {isContentVisible && <ReportDetails report={report} isOwnReport={isOwnReport} />}
-          {isModerator && isActive && <ModeratorActions reportId={report.id} />}
+          {isModerator && isActive && (
+            <>
+              <SectionLabel>{t('report.moderatorSection')}</SectionLabel>
+              <DecisionButtons reportId={report.id} isQueueDecision={false} />
+            </>
+          )}
         </>
       ) : (
         <MissingReport status={status} onRetry={retry} />

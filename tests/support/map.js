@@ -29,3 +29,8 @@ export function pressMap(coordinate) {
 export function dragMarker(marker, coordinate) {
   fireEvent(marker, 'dragEnd', { nativeEvent: { coordinate: toLatLng(coordinate) } });
 }
+
+/** Returns the English labels of the report pins and report clusters. */
+export function getReportMarkerLabels() {
+  return getMarkerLabels().filter((label) => /^Report: |^[\d,]+ reports?$/.test(label));
+}
