@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { loadMapStore } from '../services/mapStore.js';
+import { useServices } from './ServicesContext.jsx';
 
 const MapContext = createContext(null);
 
@@ -27,8 +28,11 @@ export function useMapState(selector) {
 /** Returns `showOnMap(selection)`, which opens the Map tab on the selected report or POI and its sheet. */
 export function useShowOnMap() {
   const setSelection = useMapState((state) => state.setSelection);
+  const { driveSession } = useServices();
   return function showOnMap(selection) {
     setSelection(selection);
+    // Leaving Drive mode would end the drive, so the sheet waits beneath it.
+    if (driveSession.getState().drive) return;
     if (router.canDismiss()) router.dismissAll();
     router.navigate('/');
   };

@@ -5,7 +5,8 @@ import { readJson, writeJson } from './storage.js';
 
 export const VIEWPORT_STORAGE_KEY = 'map.viewport';
 export const REPORTS_STORAGE_KEY = 'map.reports';
-const MAX_LOADED_REPORT_COUNT = 5000;
+/** More than the queries of one view return, and few enough to cluster while the next view loads. */
+const MAX_LOADED_REPORT_COUNT = 2000;
 /** At most 1 MB. Android limits AsyncStorage to 6 MB, which the Outbox shares. */
 const MAX_STORED_REPORT_COUNT = 500;
 

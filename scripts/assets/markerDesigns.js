@@ -107,9 +107,5 @@ export const MARKER_DESIGNS = {
     position: createCenteredDesign({
       shapes: `<circle r="24" fill="${ACCENT}" opacity="0.2"/>${drawDisc({ radius: 8.5, fill: ACCENT })}`,
     }),
-    heading: createCenteredDesign({
-      size: 64,
-      shapes: `${drawDisc({ radius: 24, fill: WHITE })}<path d="M0 -14 11 12 0 7 -11 12Z" fill="${ACCENT}"/>`,
-    }),
   },
 };
