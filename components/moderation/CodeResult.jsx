@@ -11,7 +11,7 @@ import { Screen } from '../ui/Screen.jsx';
 import { CodeDetails } from './CodeDetails.jsx';
 import { OfflineNotice } from './OfflineNotice.jsx';
 
-/** The screen of a checked code. A code that is ready can be marked used, or cancelled with a refund. */
+/** The screen of a checked code. A ready code can be marked used, and any unused code cancelled with a refund. */
 export function CodeResult({ initialRedemption, onClose }) {
   const { t } = useTranslation();
   const { backend } = useServices();
@@ -44,22 +44,37 @@ export function CodeResult({ initialRedemption, onClose }) {
       await backend.callFunction('checkCode', { code }).then(setRedemption, onClose);
   }
 
-  const actions = [
-    { name: 'markUsed', functionName: 'markCodeUsed', request: { code, requestId }, icon: 'check-decagram' },
-    { name: 'cancel', functionName: 'cancelCode', request: { code }, icon: 'cash-refund', tone: 'danger' },
+  const markUsedAction = {
+    name: 'markUsed',
+    functionName: 'markCodeUsed',
+    request: { code, requestId },
+    icon: 'check-decagram',
+  };
+  const cancelAction = {
+    name: 'cancel',
+    functionName: 'cancelCode',
+    request: { code },
+    icon: 'cash-refund',
+    tone: 'danger',
+  };
+  const actions = { ready: [markUsedAction, cancelAction], expired: [cancelAction], used: [], cancelled: [] }[
+    redemption.status
   ];
-  const actionButtons = actions.map((action) => (
-    <Button
-      key={action.name}
-      label={t(`codeCheck.${action.name}.label`)}
-      variant={action.tone}
-      isLoading={pendingActionName === action.name}
-      isDisabled={!isOnline || pendingActionName !== null}
-      onPress={() => changeStatus(action)}
-    />
-  ));
-  const footer =
-    redemption.status === 'ready' ? actionButtons : <Button label={t('codeCheck.checkAnother')} onPress={onClose} />;
+  const footer = (
+    <>
+      {actions.map((action) => (
+        <Button
+          key={action.name}
+          label={t(`codeCheck.${action.name}.label`)}
+          variant={action.tone}
+          isLoading={pendingActionName === action.name}
+          isDisabled={!isOnline || pendingActionName !== null}
+          onPress={() => changeStatus(action)}
+        />
+      ))}
+      {redemption.status !== 'ready' && <Button label={t('codeCheck.checkAnother')} onPress={onClose} />}
+    </>
+  );
 
   return (
     <Screen label={t('moderation.title')} title={t('codeCheck.title')} onBack={onClose} footer={footer}>

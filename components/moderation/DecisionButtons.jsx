@@ -1,28 +1,46 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../context/ConnectivityContext.jsx';
-import { useModerateReport } from '../../hooks/useModerateReport.js';
+import { useModeratorAction } from '../../hooks/useModeratorAction.js';
 import { Button } from '../ui/Button.jsx';
 
 const ACTION_VARIANTS = { remove: 'danger', resolve: 'secondary', keep: 'primary' };
 
-/** Remove, Resolve and Keep for a report in the queue. */
-export function DecisionButtons({ reportId }) {
+/** Remove and Resolve for a report, and Keep when it is shown in the queue. */
+export function DecisionButtons({ reportId, isQueueDecision = true }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { moderateReport, pendingAction } = useModerateReport();
+  const { runAction, pendingActionName } = useModeratorAction();
+  const actions = isQueueDecision ? ['remove', 'resolve', 'keep'] : ['remove', 'resolve'];
+  const removalConfirmation = {
+    icon: 'delete',
+    tone: 'danger',
+    title: t('moderation.removeTitle'),
+    message: t('moderation.removeMessage'),
+  };
+
+  function submitDecision(action) {
+    runAction({
+      name: action,
+      label: t(`moderation.action.${action}`),
+      functionName: 'moderateReport',
+      request: { reportId, action, isQueueDecision },
+      successTitle: t(`moderation.done.${action}`),
+      confirmation: action === 'remove' ? removalConfirmation : null,
+    });
+  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {Object.entries(ACTION_VARIANTS).map(([action, variant]) => (
+      {actions.map((action) => (
         <Button
           key={action}
           label={t(`moderation.action.${action}`)}
-          variant={variant}
+          variant={ACTION_VARIANTS[action]}
           isCompact
-          isLoading={pendingAction === action}
-          isDisabled={!isOnline || pendingAction !== null}
-          onPress={() => moderateReport({ reportId, action, isQueueDecision: true })}
+          isLoading={pendingActionName === action}
+          isDisabled={!isOnline || pendingActionName !== null}
+          onPress={() => submitDecision(action)}
           className="grow"
         />
       ))}
