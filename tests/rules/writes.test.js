@@ -21,6 +21,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'reportTombstones',
   'heatmapChanges',
   'moderationLog',
+  'coupons/existing/edits',
 ];
 
 // Each document names the caller as its owner in every way that a rule checks, so only the operation is at fault.

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { backend, callFunction, createTestUser, listDocuments } from './backend.js';
+import { LOOPBACK_HOST, PORTS } from '../../dev/emulators/addresses.js';
+import { backend, callFunction, createTestUser } from './backend.js';
 import { createSaveCouponRequest, redeemTestCoupon } from './coupons.js';
 import { createTestReports, submitTestReport, uploadTestPhoto } from './reports.js';
 import { requestChallenge } from './signIn.js';
@@ -51,11 +52,23 @@ export async function createUserOfEveryFeature() {
   return { user: { ...user, pushToken }, report };
 }
 
-/** Scans every collection and Auth, and returns the names of those that hold an identifier of `user`. */
-export async function findUserTraces({ uid, email, displayName, pushToken }) {
-  const stores = { auth: (await backend.auth.getUsers([{ uid }, { email }])).users };
-  for (const { id } of await backend.firestore.listCollections()) stores[id] = await listDocuments(id);
+/** Returns every document, subcollections included. The Admin SDK has no query across all collections. */
+async function fetchAllDocuments() {
+  const databaseUrl = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/projects/${backend.projectId}/databases/(default)`;
+  const response = await fetch(`${databaseUrl}/documents:runQuery`, {
+    method: 'POST',
+    headers: { authorization: 'Bearer owner' },
+    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+  });
+  return (await response.json()).flatMap((result) => result.document ?? []);
+}
 
+/** Scans Auth and every collection, and returns the names of those that hold an identifier of `user`. */
+export async function findUserTraces({ uid, email, displayName, pushToken }) {
   const identifiers = [uid, email, displayName, pushToken].filter(Boolean);
-  return Object.keys(stores).filter((name) => identifiers.some((text) => JSON.stringify(stores[name]).includes(text)));
+  const collectionNames = (await fetchAllDocuments())
+    .filter((document) => identifiers.some((identifier) => JSON.stringify(document).includes(identifier)))
+    .map((document) => document.name.split('/').at(-2));
+  const { users: accounts } = await backend.auth.getUsers([{ uid }, { email }]);
+  return [...(accounts.length > 0 ? ['auth'] : []), ...new Set(collectionNames)];
 }

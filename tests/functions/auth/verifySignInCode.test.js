@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { invokeCallable } from '../../../dev/functions/invokeCallable.js';
 import { createUserDefaults } from '../../../functions/src/domain/users.js';
 import { backend, callFunction, createTestUser, getDocument, getPoints } from '../../support/backend.js';
 import { createTestEmail, createWrongCode, requestChallenge } from '../../support/signIn.js';
@@ -80,8 +81,7 @@ describe('single use', () => {
   it('keeps the code usable when the token could not be created', async () => {
     const challenge = await requestChallenge(createTestEmail());
     const createCustomToken = jest.spyOn(backend.auth, 'createCustomToken').mockRejectedValue(new Error('Unavailable'));
-    const input = { data: challenge, rawRequest: { headers: {}, socket: {} } };
-    await expect(backend.functions.verifySignInCode.run(input)).rejects.toThrow('Unavailable');
+    await expect(invokeCallable(backend.functions.verifySignInCode, challenge)).rejects.toThrow('Unavailable');
     createCustomToken.mockRestore();
 
     expect(await verifyCode(challenge)).toMatchObject({ isNewUser: true });
