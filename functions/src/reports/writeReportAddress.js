@@ -1,6 +1,7 @@
 import { defineCreateTrigger } from '../core/definitions.js';
 import { runTransaction } from '../core/runTransaction.js';
 import { DEFAULT_LANGUAGE_CODE, getLanguage } from '../domain/languages.js';
+import { GAZETTEER_FUNCTION_OPTIONS } from '../geo/functionOptions.js';
 import { writeReport } from './writeReport.js';
 
 async function findAddress({ authorId, lat, lng }, { firestore, geo, logger }) {
@@ -17,7 +18,7 @@ async function findAddress({ authorId, lat, lng }, { firestore, geo, logger }) {
 /** Adds the address, in the author's language, to a new report. As a trigger it keeps the gazetteer out of `submitReport`. */
 export const writeReportAddress = defineCreateTrigger({
   document: 'reports/{reportId}',
-  options: { memory: '1GiB' },
+  options: GAZETTEER_FUNCTION_OPTIONS,
   async handler({ reportId }, dependencies) {
     const { firestore, clock } = dependencies;
     const reference = firestore.collection('reports').doc(reportId);
