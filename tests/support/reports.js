@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { getFunctionUrl } from '../../dev/emulators/addresses.js';
+import { createFakeMedia } from '../../dev/fakeMedia.js';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { backend, callFunction, importServerModule } from './backend.js';
 
@@ -32,6 +34,12 @@ export async function getImageMetadata(bytes) {
 export async function fetchPhoto(url) {
   const response = await testHost.networkGlobals.fetch(url);
   return { status: response.status, headers: response.headers, bytes: Buffer.from(await response.arrayBuffer()) };
+}
+
+/** Replaces the backend's MediaStore with a fake whose URLs work, and returns the fake. */
+export function installFakeMedia() {
+  backend.dependencies.mediaStore = createFakeMedia({ baseUrl: getFunctionUrl('getPhoto', backend) });
+  return backend.dependencies.mediaStore;
 }
 
 /** Returns a valid `submitReport` request. */

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { millisecondsInHour } from 'date-fns/constants';
-import { createFakeMedia } from '../../../dev/fakeMedia.js';
 import { MAX_PHOTO_BYTES, PHOTO_RATE_LIMIT } from '../../../functions/src/domain/reports.js';
 import {
   backend,
@@ -15,6 +14,7 @@ import {
   createTestJpeg,
   fetchPhoto,
   getImageMetadata,
+  installFakeMedia,
   submitTestReport,
   uploadTestPhoto,
 } from '../../support/reports.js';
@@ -153,8 +153,7 @@ describe('sweepPhotos', () => {
   });
 
   it('finishes a removal that the MediaStore failed', async () => {
-    const mediaStore = createFakeMedia();
-    backend.dependencies.mediaStore = mediaStore;
+    const mediaStore = installFakeMedia();
     await submitTestReport(user, { reportId, photoCount: 1 });
     mediaStore.shouldFail = () => true;
     await callFunction(user, 'deleteReport', { reportId });
