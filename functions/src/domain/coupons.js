@@ -40,6 +40,12 @@ export function getRedemptionError({ coupon, points, redemptions, nowMs, expecte
   return null;
 }
 
+/** Returns the fields of a new redemption. They are copies, so editing or retiring `coupon` does not change it. */
+export function createRedemptionFields(coupon, code) {
+  const { id: couponId, title, terms, partner, category, cost, validUntil, expiresAtMs, branches } = coupon;
+  return { couponId, title, terms, partner, category, cost, validUntil, expiresAtMs, branches, code, status: 'ready' };
+}
+
 /** Returns `ready`, `used`, `cancelled` or `expired`. Expiry is never stored: it follows from the time. */
 export function getRedemptionStatus(redemption, nowMs) {
   return redemption.status === 'ready' && isCouponExpired(redemption, nowMs) ? 'expired' : redemption.status;

@@ -14,6 +14,10 @@ export function getWeekEndMs(timeMs) {
   return addWeeks(getWeekStartMs(timeMs), 1, { in: utc }).getTime();
 }
 
+export function getPublicName(user) {
+  return user.isLeaderboardAnonymous ? null : user.displayName;
+}
+
 /** Adds `rank` to `rows`, which are sorted by descending `points`. Ties share a rank: 1, 2, 2, 4. */
 export function assignRanks(rows) {
   return rows.map((row) => ({ ...row, rank: rows.findIndex(({ points }) => points === row.points) + 1 }));

@@ -5,7 +5,7 @@ import { codeLookupSchema } from '../domain/redemptionCodes.js';
 import { applyPoints } from './applyPoints.js';
 import {
   createCodeNotFoundRefusal,
-  createCodeQuery,
+  findRedemptionByCode,
   createStatusRefusal,
   summarizeRedemption,
 } from './redemptionDocuments.js';
@@ -14,10 +14,11 @@ import {
 export const cancelCode = defineCallable({
   access: 'moderator',
   schema: codeLookupSchema,
-  handler({ input: { code } }, { firestore, clock }) {
+  async handler({ input: { code } }, { firestore, clock }) {
+    const { ref: redemptionReference } = await findRedemptionByCode(firestore, code);
     return runTransaction(firestore, async (transaction) => {
-      const [redemptionSnapshot] = (await transaction.get(createCodeQuery(firestore, code))).docs;
-      if (!redemptionSnapshot) return createCodeNotFoundRefusal();
+      const redemptionSnapshot = await transaction.get(redemptionReference);
+      if (!redemptionSnapshot.exists) return createCodeNotFoundRefusal();
 
       const nowMs = clock.getNowMs();
       const redemption = redemptionSnapshot.data();

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCallable } from '../core/definitions.js';
 import {
   assignRanks,
+  getPublicName,
   getWeekEndMs,
   getWeekStartMs,
   LEADERBOARD_PERIODS,
@@ -25,10 +26,6 @@ function getCompetition({ firestore, period, user, nowMs }) {
 
 function createHigherScoresQuery({ competitors, scoreField }, points) {
   return competitors.where(scoreField, '>', points).orderBy(scoreField, 'desc');
-}
-
-function getPublicName(user) {
-  return user.isLeaderboardAnonymous ? null : user.displayName;
 }
 
 async function readTopRows(competition, uid) {

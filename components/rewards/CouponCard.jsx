@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useFormat } from '../../context/LanguageContext.jsx';
+import { useCoarsePosition } from '../../context/PositionContext.jsx';
+import { joinDetails } from '../../utils/joinDetails.js';
+import { sortBranchesByDistance } from '../../utils/rewardLists.js';
+import { PointsChip } from '../ui/PointsChip.jsx';
+import { Text } from '../ui/Text.jsx';
+import { TicketCard } from './TicketCard.jsx';
+
+const MIN_NOTE_WIDTH = 84;
+
+/** A coupon of the catalogue. `note` is text that replaces the stock, and `action` is its button. */
+export function CouponCard({ coupon, note, action, onPress }) {
+  const { t } = useTranslation();
+  const { formatCalendarDate, formatDistance } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const [nearestBranch] = sortBranchesByDistance(coupon.branches, useCoarsePosition());
+  const subtitle = joinDetails([
+    coupon.partner,
+    nearestBranch?.distanceM !== undefined && formatDistance(nearestBranch.distanceM),
+    t('coupon.until', { date: formatCalendarDate(coupon.validUntil) }),
+  ]);
+
+  return (
+    <TicketCard offer={coupon} subtitle={subtitle} onPressHeader={onPress}>
+      <PointsChip points={coupon.cost} />
+      <View className="flex-1" style={{ minWidth: MIN_NOTE_WIDTH * fontScale }}>
+        <Text variant="caption" tone="secondary">
+          {note || t('coupon.stock', { count: coupon.stock })}
+        </Text>
+      </View>
+      {action}
+    </TicketCard>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useBlockingReason } from '../../hooks/useBlockingReason.js';
+import { useCoupons } from '../../hooks/useCoupons.js';
+import { sortCoupons } from '../../utils/rewardLists.js';
+import { Button } from '../ui/Button.jsx';
+import { List } from '../ui/List.jsx';
+import { BlockingReasonText } from './BlockingReasonText.jsx';
+import { CouponCard } from './CouponCard.jsx';
+import { EarningRules } from './EarningRules.jsx';
+import { RecordsState } from './RecordsState.jsx';
+
+export function CouponList({ header, onRedeem }) {
+  const { t } = useTranslation();
+  const { coupons, status, retry } = useCoupons();
+  const getBlockingReason = useBlockingReason();
+
+  function renderCoupon(coupon) {
+    const reason = getBlockingReason(coupon);
+    return (
+      <CouponCard
+        coupon={coupon}
+        note={reason && <BlockingReasonText coupon={coupon} reason={reason} />}
+        action={
+          <Button isCompact label={t('coupon.redeem')} isDisabled={Boolean(reason)} onPress={() => onRedeem(coupon)} />
+        }
+        onPress={() => router.push(`/coupon/${coupon.id}`)}
+      />
+    );
+  }
+
+  return (
+    <List
+      isTab
+      header={header}
+      items={sortCoupons(coupons, getBlockingReason)}
+      renderItem={renderCoupon}
+      emptyState={
+        <RecordsState
+          status={status}
+          onRetry={retry}
+          icon="ticket-percent"
+          title={t('coupon.emptyTitle')}
+          message={t('coupon.emptyMessage')}
+        />
+      }
+      footer={<EarningRules />}
+    />
+  );
+}

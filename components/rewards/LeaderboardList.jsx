@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAuth } from '../../context/AuthContext.jsx';
+import { useFormat } from '../../context/LanguageContext.jsx';
+import { LEADERBOARD_PERIODS } from '../../functions/src/domain/leaderboards.js';
+import { useLeaderboard } from '../../hooks/useLeaderboard.js';
+import { useNowMs } from '../../hooks/useNowMs.js';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings.js';
+import { Banner } from '../ui/Banner.jsx';
+import { Chip } from '../ui/Chip.jsx';
+import { ErrorState } from '../ui/ErrorState.jsx';
+import { List } from '../ui/List.jsx';
+import { SectionLabel } from '../ui/SectionLabel.jsx';
+import { Skeleton } from '../ui/Skeleton.jsx';
+import { StateView } from '../ui/StateView.jsx';
+import { SwitchRow } from '../ui/SwitchRow.jsx';
+import { Text } from '../ui/Text.jsx';
+import { LeaderboardRow } from './LeaderboardRow.jsx';
+
+function LeaderboardSummary({ leaderboard: { ownRow, resetsAtMs }, nowMs }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  return (
+    <>
+      <LeaderboardRow row={ownRow} />
+      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+        <SectionLabel>{t('leaderboard.topDrivers')}</SectionLabel>
+        {resetsAtMs && (
+          <Text variant="caption" tone="secondary">
+            {t('leaderboard.resetsIn', { duration: formatDuration(resetsAtMs - nowMs) })}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+function AnonymitySwitch() {
+  const { t } = useTranslation();
+  const { profile } = useAuth();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SwitchRow
+      icon="incognito"
+      title={t('leaderboard.hideName')}
+      isOn={profile.isLeaderboardAnonymous}
+      onChange={(isLeaderboardAnonymous) => updateSettings({ isLeaderboardAnonymous })}
+    />
+  );
+}
+
+export function LeaderboardList({ header }) {
+  const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const [period, setPeriod] = useState('weekly');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { leaderboard, error, refresh } = useLeaderboard(period, nowMs);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await refresh();
+    setIsRefreshing(false);
+  }
+
+  function renderEmptyState() {
+    if (leaderboard)
+      return <StateView icon="trophy" title={t('leaderboard.emptyTitle')} message={t('leaderboard.emptyMessage')} />;
+    return error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton />;
+  }
+
+  return (
+    <List
+      isTab
+      items={leaderboard?.rows.map((row, index) => ({ ...row, id: String(index) })) ?? []}
+      renderItem={(row) => <LeaderboardRow row={row} />}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      header={
+        <>
+          {header}
+          <View className="flex-row flex-wrap gap-2">
+            {LEADERBOARD_PERIODS.map((value) => (
+              <Chip
+                key={value}
+                label={t(`leaderboard.period.${value}`)}
+                isSelected={value === period}
+                onPress={() => setPeriod(value)}
+              />
+            ))}
+          </View>
+          {leaderboard && error && (
+            <Banner
+              icon="cloud-off-outline"
+              tone="warning"
+              message={t('leaderboard.outdated')}
+              actionLabel={t('common.retry')}
+              onAction={refresh}
+            />
+          )}
+          {leaderboard && <LeaderboardSummary leaderboard={leaderboard} nowMs={nowMs} />}
+        </>
+      }
+      emptyState={renderEmptyState()}
+      footer={<AnonymitySwitch />}
+    />
+  );
+}

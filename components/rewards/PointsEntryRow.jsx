@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
+import { getLocalizedText } from '../../functions/src/domain/coupons.js';
+import { useRedemptions } from '../../hooks/useRedemptions.js';
+import { joinDetails } from '../../utils/joinDetails.js';
+import { Row } from '../ui/Row.jsx';
+import { Text } from '../ui/Text.jsx';
+import { POINTS_REASON_STYLES, PointsDelta } from './PointsDelta.jsx';
+
+export function PointsEntryRow({ entry }) {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const { formatDateTime } = useFormat();
+  const redemption = useRedemptions().redemptions.find(({ id }) => id === entry.refId);
+  const { icon, tone } = POINTS_REASON_STYLES[entry.reason];
+
+  return (
+    <Row
+      accessible
+      icon={icon}
+      iconTone={tone}
+      title={t(`points.reason.${entry.reason}`)}
+      subtitle={joinDetails([
+        redemption && getLocalizedText(redemption.title, language),
+        formatDateTime(entry.createdAtMs),
+      ])}
+      onPress={redemption && (() => router.push(`/redemption/${redemption.id}`))}
+      trailing={
+        <View className="max-w-[35%] items-end">
+          <PointsDelta delta={entry.delta} />
+          <Text variant="caption" tone="secondary" align="end">
+            {t('points.balance', { balance: entry.balance })}
+          </Text>
+        </View>
+      }
+    />
+  );
+}

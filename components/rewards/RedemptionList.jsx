@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { getRedemptionStatus } from '../../functions/src/domain/coupons.js';
+import { useNowMs } from '../../hooks/useNowMs.js';
+import { useRedemptions } from '../../hooks/useRedemptions.js';
+import { joinDetails } from '../../utils/joinDetails.js';
+import { sortRedemptions } from '../../utils/rewardLists.js';
+import { List } from '../ui/List.jsx';
+import { RecordsState } from './RecordsState.jsx';
+import { RedemptionStatusBadge } from './RedemptionStatusBadge.jsx';
+import { RedemptionStatusText } from './RedemptionStatusText.jsx';
+import { TicketCard } from './TicketCard.jsx';
+
+export function RedemptionList({ header, onBrowseCoupons }) {
+  const { t } = useTranslation();
+  const { redemptions, status, retry } = useRedemptions();
+  const nowMs = useNowMs();
+
+  function renderRedemption(redemption) {
+    const redemptionStatus = getRedemptionStatus(redemption, nowMs);
+    return (
+      <TicketCard
+        offer={redemption}
+        subtitle={joinDetails([redemption.partner, t('common.points', { count: redemption.cost })])}
+        onPress={() => router.push(`/redemption/${redemption.id}`)}
+      >
+        <RedemptionStatusBadge status={redemptionStatus} />
+        <RedemptionStatusText
+          redemption={redemption}
+          status={redemptionStatus}
+          align="end"
+          className="min-w-28 flex-1"
+        />
+      </TicketCard>
+    );
+  }
+
+  return (
+    <List
+      isTab
+      header={header}
+      items={sortRedemptions(redemptions, nowMs)}
+      renderItem={renderRedemption}
+      emptyState={
+        <RecordsState
+          status={status}
+          onRetry={retry}
+          icon="qrcode"
+          title={t('redemption.emptyTitle')}
+          message={t('redemption.emptyMessage')}
+          actionLabel={t('coupon.browse')}
+          onAction={onBrowseCoupons}
+        />
+      }
+    />
+  );
+}
