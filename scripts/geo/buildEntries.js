@@ -1,7 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { getDistanceM } from '../../functions/src/domain/geometry.js';
 import { groupByKey, sortByValue } from '../../functions/src/geo/collections.js';
-import { getDefaultAreaRadiusM, getPoiCategory, isMinorLandmark } from './classifyFeature.js';
+import { getDefaultAreaRadiusM, getLandmarkProminence, getPoiCategory } from './classifyFeature.js';
 import { mergeNodesIntoOutlines } from './mergeFeatures.js';
 import {
   readAliases,
@@ -61,7 +61,7 @@ export function buildLandmarks(features) {
   return features.map((feature) => ({
     ...createEntry(feature),
     address: readTaggedAddress(feature.tags),
-    isMinor: isMinorLandmark(feature.tags),
+    prominence: getLandmarkProminence(feature.tags),
   }));
 }
 

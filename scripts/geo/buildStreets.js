@@ -39,7 +39,7 @@ function createStreet(members) {
     aliases: readAliases(tags),
     postalNames: readPostalNames(houses.map((house) => house.tags)),
     ...(roads.length > 0 ? getCentralCoordinate(lines) : houses[0].center),
-    isMinor: roads.every((road) => isPath(road.tags)),
+    prominence: roads.every((road) => isPath(road.tags)) ? 'low' : 'normal',
     lines,
     houses: houses.map((house) => ({ number: readHouseNumber(house.tags), ...house.center })),
   };

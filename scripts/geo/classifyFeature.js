@@ -59,10 +59,11 @@ export function getDefaultAreaRadiusM(tags) {
   return AREA_RADII_M.get(tags.place) ?? 0;
 }
 
-/** Stops, signs and the like are usually named after something else, which a search should list first. */
-export function isMinorLandmark(tags) {
+/** Stops and signs are named after something else, which a search should list first. A Wikidata item suggests fame. */
+export function getLandmarkProminence(tags) {
   const isStation = tags.railway === 'station' || tags.public_transport === 'station';
-  return !isStation && MINOR_LANDMARK_KEYS.some((key) => key in tags);
+  if (!isStation && MINOR_LANDMARK_KEYS.some((key) => key in tags)) return 'low';
+  return tags.wikidata ? 'high' : 'normal';
 }
 
 export function isPath(tags) {

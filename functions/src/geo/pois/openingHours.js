@@ -4,6 +4,8 @@ import OpeningHours from 'opening_hours';
 
 /** Today and the next 7 days. */
 const SCHEDULE_DAY_COUNT = 8;
+/** The library has no holidays for these countries, and logs an error each time that it is asked for them. */
+const COUNTRIES_WITHOUT_HOLIDAY_DATA = ['iq'];
 const HOLIDAY_IN_WEEKDAY_LIST = /(?<=Mo|Tu|We|Th|Fr|Sa|Su)\s*,\s*[PS]H\b|\b[PS]H\s*,\s*/gi;
 const HOLIDAY_RULE = /^\s*[PS]H\b[^;]*;?|[;,]\s*[PS]H\b[^;]*/gi;
 
@@ -28,7 +30,8 @@ function removeHolidayRules(openingHours) {
 
 /** Returns `null` when the library throws: for invalid text, and for holiday rules of a country that it lacks. */
 function evaluateRules(openingHours, { lat, lng, countryCode }, firstDay) {
-  const location = { lat: String(lat), lon: String(lng), address: { country_code: countryCode } };
+  const address = COUNTRIES_WITHOUT_HOLIDAY_DATA.includes(countryCode) ? {} : { country_code: countryCode };
+  const location = { lat: String(lat), lon: String(lng), address };
   try {
     return new OpeningHours(openingHours, location).getOpenIntervals(firstDay, addDays(firstDay, SCHEDULE_DAY_COUNT));
   } catch {

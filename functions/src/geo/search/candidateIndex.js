@@ -8,8 +8,13 @@ const MIN_PREFIX_LENGTH = 2;
 /** `b: 0` turns length normalisation off: an entry is no less relevant for having names in more languages. */
 const BM25_PARAMETERS = { k: 1.2, b: 0, d: 0.5 };
 
+/** A whole name is a term too. The marker separates the city "Heidelberg" from that word in hundreds of other names. */
+function createWholeNameTerm(words) {
+  return `^${joinWords(words)}`;
+}
+
 function listIndexTerms({ names }) {
-  return [...new Set(names.flatMap(({ words }) => [...words.map(removeArticle), joinWords(words)]))];
+  return [...new Set(names.flatMap(({ words }) => [...words.map(removeArticle), createWholeNameTerm(words)]))];
 }
 
 /** MiniSearch counts a transposition as two edits, so each one is looked up as a term of its own. */
@@ -36,7 +41,7 @@ export function createCandidateIndex(documents) {
   return {
     findCandidates({ words, addressReadings }, biasCoordinate) {
       const stems = words.map(removeArticle);
-      const phrases = [words, ...addressReadings.map(({ streetWords }) => streetWords)].map(joinWords);
+      const phrases = [words, ...addressReadings.map(({ streetWords }) => streetWords)].map(createWholeNameTerm);
       const typedTerms = new Set([...stems, ...phrases]);
       const prefixTerms = new Set([stems.at(-1), ...phrases]);
       const terms = new Set([...typedTerms, ...words.flatMap(listTranspositions).map(removeArticle)]);

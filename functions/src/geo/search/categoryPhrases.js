@@ -2,6 +2,10 @@ import { getSpellingCost } from './textCost.js';
 import { joinWords, removeArticle, tokenize } from './tokenize.js';
 
 const MIN_PREFIX_LENGTH = 5;
+/** Results are nearest first anyway, so "pharmacy near me" means "pharmacy". */
+const PROXIMITY_WORDS = tokenize(
+  'near nearby nearest closest me in nächste nächstes der Nähe أقرب قريب قريبة مني في نزیکترین نزیک لە en yakın',
+);
 const PHRASES_BY_CATEGORY = {
   fuel: {
     en: 'fuel, fuel station, petrol, petrol station, gas station, filling station, diesel',
@@ -87,8 +91,9 @@ function matchCategories(categoryWords, otherWords) {
   }));
 }
 
-/** Returns `{ category, otherWords, cost }` for each category phrase, in any language, that starts or ends `words`. */
-export function listCategoryReadings(words) {
+/** Returns `{ category, otherWords, cost }` for each category phrase, in any language, that starts or ends the query. */
+export function listCategoryReadings(queryWords) {
+  const words = queryWords.filter((word) => !PROXIMITY_WORDS.includes(word));
   const readings = words.flatMap((_word, index) => {
     const leadingWords = words.slice(0, index + 1);
     const trailingWords = words.slice(index + 1);

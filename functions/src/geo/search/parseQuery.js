@@ -22,7 +22,7 @@ function rewriteIraqiAddress(words) {
   return [...labelIndexes.map((index) => words[index + 1]), ...otherWords];
 }
 
-function isHouseNumber(word) {
+export function isHouseNumber(word) {
   return isNumber(word) && word.length <= MAX_HOUSE_NUMBER_DIGIT_COUNT;
 }
 
