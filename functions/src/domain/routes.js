@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { coordinateSchema } from './commonSchemas.js';
 
@@ -6,6 +7,9 @@ export const ROUTE_HAZARD_RADIUS_M = 30;
 
 /** An origin and a destination that are closer than this count as the same location. */
 export const MIN_TRIP_DISTANCE_M = 25;
+
+/** Allows a drive to reroute every 10 seconds. */
+export const ROUTE_RATE_LIMIT = { name: 'routes', maxEventCount: 60, windowMs: 10 * millisecondsInMinute };
 
 export const POLYLINE_PRECISION = 6;
 
