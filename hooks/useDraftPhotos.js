@@ -6,7 +6,7 @@ import { MAX_PHOTO_COUNT } from '../functions/src/domain/reports.js';
 import { showToast } from '../services/toast.js';
 
 /** Adds photos to the draft of `useReportDraft` and removes them. `pendingCount` images are still being encoded. */
-export function useDraftPhotos({ draft, updateDraft, updatePhotoPaths }) {
+export function useDraftPhotos({ draft, updateDraft, addPhoto, removePhoto }) {
   const { t } = useTranslation();
   const { uid } = useAuth();
   const { photos } = useServices();
@@ -22,9 +22,7 @@ export function useDraftPhotos({ draft, updateDraft, updatePhotoPaths }) {
     setPendingCount((count) => count + acceptedUris.length);
     // One image at a time: decoding several at once exhausts the memory of a small phone.
     for (const imageUri of acceptedUris) {
-      await photos
-        .storePhoto(uid, imageUri)
-        .then((photoPath) => updatePhotoPaths((photoPaths) => [...photoPaths, photoPath]), showPhotoError);
+      await photos.storePhoto(uid, imageUri).then(addPhoto, showPhotoError);
       setPendingCount((count) => count - 1);
     }
   }
@@ -37,11 +35,6 @@ export function useDraftPhotos({ draft, updateDraft, updatePhotoPaths }) {
   function pickFromGallery() {
     updateDraft({ isPickerOpen: true });
     return receivePickerResult(photos.pickImageUris(freeSlotCount));
-  }
-
-  function removePhoto(removedPath) {
-    updatePhotoPaths((photoPaths) => photoPaths.filter((photoPath) => photoPath !== removedPath));
-    photos.deletePhotos([removedPath]);
   }
 
   const recoverPickerResult = useEffectEvent(() => {

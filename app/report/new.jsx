@@ -5,13 +5,14 @@ import { SignedInOnly } from '../../components/shell/SignedInOnly.jsx';
 import { Screen } from '../../components/ui/Screen.jsx';
 import { coordinateSchema } from '../../functions/src/domain/commonSchemas.js';
 import { REPORT_POINTS } from '../../functions/src/domain/points.js';
-import { useReportDraft } from '../../hooks/useReportDraft.js';
+import { useStoredDraft } from '../../hooks/useReportDraft.js';
 
 function DraftLoader({ header }) {
   const { lat, lng } = useLocalSearchParams();
-  const reportDraft = useReportDraft(coordinateSchema.safeParse({ lat: Number(lat), lng: Number(lng) }).data);
-  if (!reportDraft.draft) return <Screen {...header} />;
-  return <NewReportForm key={reportDraft.draft.id} header={header} reportDraft={reportDraft} />;
+  const initialCoordinate = coordinateSchema.safeParse({ lat: Number(lat), lng: Number(lng) }).data;
+  const storedDraft = useStoredDraft();
+  if (storedDraft === undefined) return <Screen {...header} />;
+  return <NewReportForm header={header} storedDraft={storedDraft} initialCoordinate={initialCoordinate} />;
 }
 
 /** The optional params `lat` and `lng` place the pin. */

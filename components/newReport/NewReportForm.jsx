@@ -7,6 +7,7 @@ import { useAddress } from '../../hooks/useAddress.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos.js';
+import { useReportDraft } from '../../hooks/useReportDraft.js';
 import { useSendDraft } from '../../hooks/useSendDraft.js';
 import { navigateBack } from '../../services/navigation.js';
 import { createManualPin, hasDraftContent } from '../../utils/reportDraft.js';
@@ -19,10 +20,10 @@ import { NoteField } from './NoteField.jsx';
 import { PhotoPicker } from './PhotoPicker.jsx';
 import { PinCard } from './PinCard.jsx';
 
-/** The New Report screen for the loaded draft of `useReportDraft`. */
-export function NewReportForm({ header, reportDraft }) {
+export function NewReportForm({ header, storedDraft, initialCoordinate }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
+  const reportDraft = useReportDraft({ storedDraft, initialCoordinate });
   const { draft, isRestored, updateDraft, discardDraft, restartDraft } = reportDraft;
   const address = useAddress(draft.pin);
   const draftPhotos = useDraftPhotos(reportDraft);

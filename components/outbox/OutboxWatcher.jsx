@@ -2,11 +2,18 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutbox, useOutboxState } from '../../context/OutboxContext.jsx';
+import { getExpiresAtMs, isReportExpired } from '../../functions/src/domain/reports.js';
 import { useOutboxStatus } from '../../hooks/useOutboxStatus.js';
 import { readDraft } from '../../services/reportDrafts.js';
 import { showToast } from '../../services/toast.js';
 
 const NEW_REPORT_PATH = '/report/new';
+
+function announceSentItem({ payload: { category }, capturedAtMs }, outcome, t) {
+  const isExpired = isReportExpired({ expiresAtMs: getExpiresAtMs(category, capturedAtMs) }, Date.now());
+  const message = t(outcome === 'filed' && isExpired ? 'outbox.message.expired' : `hazard.${category}`);
+  showToast({ tone: 'success', title: t(`outbox.outcome.${outcome}`), message });
+}
 
 /** Tells the user what became of a report after they left the form, and reopens a draft that the system interrupted. */
 export function OutboxWatcher() {
@@ -17,14 +24,11 @@ export function OutboxWatcher() {
   const describeStatus = useOutboxStatus();
 
   const announceResult = useEffectEvent(({ item, outcome }) => {
-    if (outcome === 'pending') return;
     if (outcome === 'filed' || outcome === 'confirmed') {
-      const message = t(`hazard.${item.payload.category}`);
-      if (item.isDelayed) showToast({ tone: 'success', title: t(`outbox.outcome.${outcome}`), message });
-      return;
+      if (item.isDelayed) announceSentItem(item, outcome, t);
+    } else if (outcome !== 'pending') {
+      showToast({ ...describeStatus(item), onPress: () => router.navigate('/settings/outbox') });
     }
-    const { title, message, icon, tone } = describeStatus(item);
-    showToast({ title, message, icon, tone, onPress: () => router.navigate('/settings/outbox') });
   });
 
   const openDraft = useEffectEvent(() => {
