@@ -13,7 +13,7 @@ export function usePushRegistration() {
   const { status } = usePermission('notifications');
   const canRegister = Boolean(profile) && isOnline && status === 'granted';
   // The effect must not depend on `pushToken`: two phones of one user would replace each other's token in a loop.
-  const registerDevice = useEffectEvent(() => registerForPush(services, profile.pushToken));
+  const registerDevice = useEffectEvent(() => registerForPush(services, profile?.pushToken));
 
   useEffect(() => {
     if (canRegister) registerDevice();

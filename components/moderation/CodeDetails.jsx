@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
 import { getLocalizedText } from '../../functions/src/domain/coupons.js';
-import { POI_STYLES } from '../../utils/categoryStyles.js';
 import { CodeText } from '../rewards/CodeText.jsx';
-import { RedemptionStatusBadge } from '../rewards/RedemptionStatusBadge.jsx';
-import { Card } from '../ui/Card.jsx';
+import { OfferPanel } from '../rewards/OfferPanel.jsx';
+import { REDEMPTION_STATUS_STYLES, RedemptionStatusBadge } from '../rewards/RedemptionStatusBadge.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -25,29 +24,26 @@ export function CodeDetails({ redemption }) {
     { label: t('couponEditor.cost'), value: formatNumber(redemption.cost) },
   ].filter((detail) => detail.value);
 
+  const codeWithStatus = (
+    <>
+      <IconTile {...REDEMPTION_STATUS_STYLES[redemption.status]} size={76} />
+      <RedemptionStatusBadge status={redemption.status} />
+      <CodeText code={redemption.code} />
+    </>
+  );
+
   return (
     <>
-      <View className="items-center gap-3 rounded-[32px] border-2 border-border bg-card p-5">
-        <IconTile {...POI_STYLES[redemption.category]} size={56} />
-        <View className="gap-1">
-          <Text variant="label" tone="accentText" align="center">
-            {redemption.partner}
-          </Text>
-          <Text role="heading" variant="heading" align="center">
-            {getLocalizedText(redemption.title, language)}
-          </Text>
+      <OfferPanel offer={redemption} picture={codeWithStatus}>
+        <View className="gap-2 px-1">
+          {details.map(({ label, value }) => (
+            <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-3">
+              <Text tone="secondary">{label}</Text>
+              <Text variant="strong">{value}</Text>
+            </View>
+          ))}
         </View>
-        <CodeText code={redemption.code} />
-        <RedemptionStatusBadge status={redemption.status} />
-      </View>
-      <Card className="gap-2">
-        {details.map(({ label, value }) => (
-          <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-3">
-            <Text tone="secondary">{label}</Text>
-            <Text variant="strong">{value}</Text>
-          </View>
-        ))}
-      </Card>
+      </OfferPanel>
       {Boolean(terms) && (
         <Row icon="text-box-outline" iconTone="secondary" title={t('couponEditor.terms')} subtitle={terms} />
       )}

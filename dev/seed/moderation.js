@@ -1,52 +1,29 @@
-import seedrandom from 'seedrandom';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 
-const VOTED_REPORT_COUNT = 24;
-const MAX_CONFIRM_COUNT = 7;
+const createFlags = (...flagReasons) => flagReasons.map((flagReason) => ({ kind: 'flag', flagReason }));
+const createDismisses = (dismissCount) => Array(dismissCount).fill({ kind: 'dismiss' });
 
-/** The flags of each report in the moderation queue. */
-const QUEUED_FLAG_REASONS = [
-  ['personal_data', 'personal_data', 'false_report'],
-  ['duplicate', 'duplicate', 'duplicate', 'false_report'],
-  ['false_report', 'false_report', 'offensive'],
-];
+const VOTES_BY_REPORT_ID = {
+  'seed-report-4': createFlags('false_report', 'false_report', 'offensive'),
+  'seed-report-9': createFlags('duplicate', 'duplicate', 'duplicate', 'false_report'),
+  'seed-report-18': createFlags('personal_data', 'personal_data', 'false_report'),
+  'seed-report-0': createDismisses(1),
+  'seed-report-5': createDismisses(4),
+};
 
-async function listActiveReports(firestore) {
-  const snapshot = await firestore.collection('reports').orderBy('createdAt', 'desc').get();
-  return snapshot.docs
-    .map((report) => ({ id: report.id, ...report.data() }))
-    .filter(({ status }) => status === 'active');
-}
-
-/** Casts each of `votes` as a different member, spread evenly over the report's lifetime. */
-async function castVotes(report, votes, { memberUids, callAsUser }) {
-  const voterUids = memberUids.filter((uid) => uid !== report.authorId);
+/** Casts each vote as another member, spread over the report's lifetime. The first members have already confirmed. */
+async function castVotes(reportId, votes, { dependencies, memberUids, callAsUser }) {
+  const report = (await dependencies.firestore.collection('reports').doc(reportId).get()).data();
+  const voterUids = memberUids.filter((uid) => uid !== report.authorId).reverse();
   const reportAgeMs = Date.now() - report.createdAt.toMillis();
   for (const [index, vote] of votes.entries()) {
-    const ageMs = Math.round((reportAgeMs * (votes.length - index)) / (votes.length + 1));
-    await callAsUser(voterUids[index], 'castVote', { reportId: report.id, ...vote }, { ageMs });
+    const ageMs = Math.round(reportAgeMs / (index + 2));
+    await callAsUser(voterUids[index], 'castVote', { reportId, ...vote }, { ageMs });
   }
 }
 
-function createVotes(getRandom) {
-  const confirms = Array(Math.ceil(getRandom() * MAX_CONFIRM_COUNT)).fill({ kind: 'confirm' });
-  return getRandom() < 0.3 ? [{ kind: 'dismiss' }, ...confirms] : confirms;
-}
-
-/** Adds votes to the newest reports, flags a few into the moderation queue, and builds the heat map. */
+/** Flags three reports into the moderation queue, leaves one a single dismiss from resolved, and builds the heat map. */
 export async function seedModeration(context) {
-  const { dependencies, driverUid } = context;
-  const functions = createFunctions(() => dependencies);
-  const getRandom = seedrandom('moderation');
-
-  await functions.expireReports.run();
-  const reports = await listActiveReports(dependencies.firestore);
-  for (const report of reports.slice(0, VOTED_REPORT_COUNT)) await castVotes(report, createVotes(getRandom), context);
-
-  const flaggableReports = reports.filter((report) => report.authorId !== driverUid && report.photoUrls.length > 0);
-  for (const [index, report] of flaggableReports.slice(-QUEUED_FLAG_REASONS.length).entries()) {
-    const flags = QUEUED_FLAG_REASONS[index].map((flagReason) => ({ kind: 'flag', flagReason }));
-    await castVotes(report, flags, context);
-  }
-  await functions.updateHeatmap.run();
+  for (const [reportId, votes] of Object.entries(VOTES_BY_REPORT_ID)) await castVotes(reportId, votes, context);
+  await createFunctions(() => context.dependencies).updateHeatmap.run();
 }
