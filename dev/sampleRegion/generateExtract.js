@@ -3,7 +3,7 @@ import { execa } from 'execa';
 import { SAMPLE_EXTRACT_PATH } from './extractPath.js';
 import { createNameTags, getGridCoordinate } from './source/grid.js';
 import { createLandscapeFeatures } from './source/landscape.js';
-import namedPoints from './source/points.json' with { type: 'json' };
+import { readTable } from './source/readTable.js';
 import { createStreetFeatures } from './source/streets.js';
 
 function escapeOplText(text) {
@@ -41,7 +41,7 @@ function formatOpl(features) {
   return [...nodeLines, ...wayLines, ''].join('\n');
 }
 
-const pointFeatures = namedPoints.map(({ point, names, tags }) => ({
+const pointFeatures = readTable('points.json').map(({ point, names, tags }) => ({
   tags: names ? { ...tags, ...createNameTags(names) } : tags,
   points: [point],
 }));

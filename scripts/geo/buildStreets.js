@@ -3,7 +3,7 @@ import { joinWords, tokenize } from '../../functions/src/geo/search/tokenize.js'
 import { createBoxIndex, expandBox } from '../../functions/src/geo/shapes.js';
 import { isPath } from './classifyFeature.js';
 import { getCentralCoordinate } from './featureGeometry.js';
-import { readAliases, readHouseNumber, readNames, readPostalNames, readStreetName } from './readTags.js';
+import { readAliases, readHouseNumber, readNames, readPostalNames, readRoadName, readStreetName } from './readTags.js';
 
 /** Ways and houses with one street name belong to different streets when they are further apart than this. */
 const MAX_STREET_GAP_M = 300;
@@ -48,7 +48,7 @@ function createStreet(members) {
 /** Joins named `roads` and `houses` into streets. Houses whose street is not mapped form a street without lines. */
 export function buildStreets({ roads, houses }) {
   const members = [
-    ...roads.map((road) => ({ ...road, isRoad: true, streetName: readNames(road.tags)?.local })),
+    ...roads.map((road) => ({ ...road, isRoad: true, streetName: readRoadName(road.tags) })),
     ...houses.map((house) => ({ ...house, isRoad: false, streetName: readStreetName(house.tags) })),
   ].filter(({ streetName }) => streetName);
   const membersByName = groupByKey(members, ({ streetName }) => joinWords(tokenize(streetName)));

@@ -10,7 +10,7 @@ const ALIAS_KEYS = [
   ]),
   ...['int_name', 'name:ku', 'name:ar-Latn', 'brand'],
 ];
-/** Digits with at most single letters between them. Mappers also put directions and phone numbers in this tag. */
+/** Mappers also put descriptions and phone numbers in this tag: text without digits, words, or long numbers. */
 const INVALID_HOUSE_NUMBER = /^\D*$|\p{L}{2}|\d{6}/u;
 const PHONE_NUMBER = /^\+?[\d(][\d ()./-]+\d$/;
 
@@ -43,6 +43,12 @@ export function readAliases(tags) {
   const names = Object.values(readNames(tags) ?? {});
   const aliases = ALIAS_KEYS.flatMap((key) => tags[key]?.split(';') ?? []);
   return listDistinctTexts(aliases.filter((alias) => !names.includes(alias)));
+}
+
+/** Motorways have a number ("A 5") and no name. Bare digits would read as a house number, and are left out. */
+export function readRoadName(tags) {
+  const roadNumber = cleanText(tags.ref?.split(';')[0]) ?? '';
+  return readNames(tags)?.local ?? (/\D/.test(roadNumber) ? roadNumber : undefined);
 }
 
 export function readHouseNumber(tags) {

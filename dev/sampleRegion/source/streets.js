@@ -1,8 +1,7 @@
 import seedrandom from 'seedrandom';
 import { createNameTags, GRID_RADIUS, interpolatePath, RIVER_COLUMN } from './grid.js';
 import { isInsidePark } from './landscape.js';
-import mainRoads from './mainRoads.json' with { type: 'json' };
-import streetNames from './streetNames.json' with { type: 'json' };
+import { readTable } from './readTable.js';
 
 const OMITTED_BLOCK_RATIO = 0.16;
 const HOUSE_SETBACK = 0.14;
@@ -71,6 +70,7 @@ function createResidentialStreets(mainRoadPoints) {
     isBuiltUp(midpoint) && !mainRoadKeys.has(String(midpoint)) && random() > OMITTED_BLOCK_RATIO;
   const blockLists = listResidentialPaths().map((points) => splitIntoBlocks(points).filter(isBuilt));
   const reachableKeys = findReachablePoints(mainRoadPoints, blockLists.flat());
+  const streetNames = readTable('streetNames.json');
   const unusedNames = NAME_PATTERNS.flatMap((formatNames) => streetNames.map((names) => formatNames(names.split('|'))));
   let zuqaqNumber = 0;
 
@@ -103,7 +103,7 @@ function isBridge(block) {
 
 /** Returns the roads, bridges and house numbers as `{ tags, points }`. */
 export function createStreetFeatures() {
-  const roads = mainRoads.map(createMainRoad);
+  const roads = readTable('mainRoads.json').map(createMainRoad);
   const streets = [
     ...roads.map(({ tags, points }) => ({ tags, blocks: splitIntoBlocks(points) })),
     ...createResidentialStreets(roads.flatMap((road) => road.points)),

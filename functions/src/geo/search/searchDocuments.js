@@ -1,7 +1,10 @@
+import { isArabicScript } from '../names.js';
 import { removeArticle, tokenize } from './tokenize.js';
 
 /** An entry that has a text as its name ranks above one that has it as an old or alternative name. */
 const ALIAS_COST = 0.2;
+/** "Quarter" and "district": people and mappers use an Arabic area name with either word before it, or with none. */
+const AREA_TYPE_WORDS = tokenize('حي منطقة');
 
 function listStems(texts) {
   return [...new Set(texts.flatMap(tokenize).map(removeArticle))];
@@ -13,6 +16,15 @@ function listNames({ names = {}, aliases = [] }) {
     ...aliases.map((alias) => ({ words: tokenize(alias), cost: ALIAS_COST })),
   ];
   return tokenizedNames.filter(({ words }) => words.length > 0);
+}
+
+function listAreaNames(area) {
+  const bareWords = tokenize(area.names.local).filter((word) => !AREA_TYPE_WORDS.includes(word));
+  const variants = [bareWords, ...AREA_TYPE_WORDS.map((typeWord) => [typeWord, ...bareWords])];
+  return [
+    ...listNames(area),
+    ...(isArabicScript(bareWords.join('')) ? variants.map((words) => ({ words, cost: 0 })) : []),
+  ];
 }
 
 /**
@@ -33,6 +45,11 @@ export function createSearchDocuments({ areas, streets, pois, landmarks }) {
   }
 
   return Object.entries({ area: areas, street: streets, poi: pois, landmark: landmarks }).flatMap(([kind, entries]) =>
-    entries.map((entry) => ({ kind, entry, names: listNames(entry), localityWords: getLocalityWords(entry) })),
+    entries.map((entry) => ({
+      kind,
+      entry,
+      names: kind === 'area' ? listAreaNames(entry) : listNames(entry),
+      localityWords: getLocalityWords(entry),
+    })),
   );
 }

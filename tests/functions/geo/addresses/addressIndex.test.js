@@ -4,6 +4,7 @@ import {
   createOutline,
   createRoad,
   createTestGeo,
+  createWay,
   getCoordinate,
   HEIDELBERG,
 } from '../../../support/regions.js';
@@ -18,6 +19,7 @@ beforeAll(async () => {
     createHouse('Main Street', '7', [0, 20]),
     createRoad('Side Street', [300, 0], [300, 200]),
     createHouse('Side Street', '1', [280, 15]),
+    createWay({ highway: 'motorway', ref: 'A 5;E 35' }, [-900, -500], [-900, 500]),
 
     createOutline({ place: 'quarter', name: 'المنصور', 'name:en': 'Mansour' }, [800, -1000], [2800, 1000]),
     createOutline({ place: 'neighbourhood', name: 'محلة 617' }, [1900, -300], [2500, 300]),
@@ -40,6 +42,10 @@ it('falls back to the road, also between two distant nodes of it', async () => {
 
 it("falls back to the neighbourhood, although the city's centre is nearer", async () => {
   expect(await reverseGeocode([0, 400])).toBe('Old Town');
+});
+
+it('names a motorway by its number', async () => {
+  expect(await reverseGeocode([-900, 0])).toBe('A 5, Old Town');
 });
 
 it('does not give a point on the road the address of a side street', async () => {

@@ -191,6 +191,15 @@ describe('ranking', () => {
     expect(await findFirstResult(geo, 'Plöck')).toMatchObject({ kind: 'street' });
   });
 
+  it.each([
+    ['حي المنصور', 'المنصور'],
+    ['المنصور', 'حي المنصور'],
+  ])('ranks the quarter above a shop for %s, although it is mapped as %s', async (query, name) => {
+    const geo = await createTestGeo([createNode({ name: query }), createNode({ place: 'quarter', name })]);
+
+    expect(await findFirstResult(geo, query)).toMatchObject({ kind: 'area' });
+  });
+
   it('finds a name in one language and returns it in the requested one', async () => {
     const geo = await createTestGeo([createNode({ name: 'ساحة التحرير', 'name:en': 'Liberation Square' })]);
 
