@@ -8,6 +8,9 @@ import { loadCorridorReports } from './corridorReports.js';
 import { subscribeToReports } from './reportQueries.js';
 import { createRerouter } from './rerouter.js';
 
+/** A new route usually arrives within this many fixes off the old one, and makes warnings by radius unnecessary. */
+const RADIUS_FALLBACK_FIX_COUNT = 6;
+
 /** Runs the drive in `store`. Warnings, rerouting and arrival follow from location events, never from a timer. */
 export function createDriveController({ store, settings, backend, driveLocation, announcer, alertLog, notification }) {
   const rerouter = createRerouter({ backend, destination: store.getState().destination });
@@ -19,7 +22,9 @@ export function createDriveController({ store, settings, backend, driveLocation,
     announcer.announceText(formatText, { isMuted: store.getState().isMuted });
   }
 
-  function announceDueWarnings(drive, nowMs) {
+  function announceDueWarnings(nowMs) {
+    const { drive, isRerouting } = store.getState();
+    if (isRerouting && drive.phase === 'off_route' && drive.progress.missedFixCount < RADIUS_FALLBACK_FIX_COUNT) return;
     const warnings = takeDueWarnings(drive, nowMs);
     if (warnings.length === 0) return;
     announceText((t) => formatSpokenWarning({ warnings, isOnRoute: drive.phase === 'on_route' }, t));
@@ -62,12 +67,12 @@ export function createDriveController({ store, settings, backend, driveLocation,
       stopUpdates();
       return;
     }
-    announceDueWarnings(drive, nowMs);
+    if (drive.phase === 'off_route' && !isRerouting && rerouter.isAttemptDue(position)) replaceRoute();
+    announceDueWarnings(nowMs);
     if (drive.areaCenter !== previousDrive.areaCenter) {
       subscribeToArea(drive.areaCenter);
       loadMissingRouteHazards();
     }
-    if (drive.phase === 'off_route' && !isRerouting && rerouter.isAttemptDue(position)) replaceRoute();
   }
 
   async function replaceRoute() {

@@ -36,12 +36,12 @@ export function formatVoiceNotice({ languageCode, voiceLanguageCode }, t) {
 }
 
 /** Returns the `{ title, body }` of one notification for `alerts` (`[{ hazard, distanceM }]`, nearest first). */
-export function formatProximityAlert(alerts, { t, formatDistance }) {
+export function formatProximityAlert(alerts, { t, formatDistance, joinDetails }) {
   const [{ hazard, distanceM }] = alerts;
   const values = { hazard: t(`speech.hazard.${hazard.category}`), distance: formatDistance(distanceM) };
   if (alerts.length > 1) {
     return { title: t('alerts.severalNearby', { count: alerts.length }), body: t('alerts.nearest', values) };
   }
-  const body = [t('alerts.distanceAway', values), hazard.address].filter(Boolean).join(' · ');
+  const body = joinDetails([t('alerts.distanceAway', values), hazard.address]);
   return { title: t('alerts.hazardNearby', values), body };
 }

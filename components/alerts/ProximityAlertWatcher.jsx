@@ -12,14 +12,14 @@ import { formatProximityAlert } from '../../utils/warningText.js';
 
 function ProximityAlertNotifier() {
   const { t } = useTranslation();
-  const { formatDistance } = useFormat();
+  const formatters = useFormat();
   const { notifications, permissions } = useServices();
   const { profile } = useAuth();
   const { requestPermission } = usePermission('notifications');
   const showOnMap = useShowOnMap();
 
   async function showAlerts(alerts) {
-    const { title, body } = formatProximityAlert(alerts, { t, formatDistance });
+    const { title, body } = formatProximityAlert(alerts, { t, ...formatters });
     const { id: reportId, category } = alerts[0].hazard;
     const { status } = await permissions.getPermission('notifications');
     if (status === 'granted') {

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useMapStore } from '../../context/MapContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useDriveState } from '../../hooks/useDriveState.js';
-import { useMapStore } from '../../context/MapContext.jsx';
 import { useTheme } from '../../hooks/useTheme.js';
 import { findHazardsInRadius } from '../../utils/alertSelection.js';
 import { getVehiclePose } from '../../utils/driveState.js';
@@ -22,11 +22,16 @@ const TOP_PADDING_RATIO = 0.6;
 const MARKER_RADIUS_M = 1800;
 const MAX_MARKER_COUNT = 100;
 
+/** On a route, only the hazards on it are shown, so that one glance is enough. */
 function HazardMarkers() {
-  const hazards = useDriveState(({ drive }) => drive.hazards);
+  const routePasses = useDriveState(({ drive }) =>
+    drive.route && drive.phase !== 'off_route' ? drive.hazardPasses : null,
+  );
+  const knownHazards = useDriveState(({ drive }) => drive.hazards);
   const center = useDriveState(({ drive }) => drive.areaCenter ?? drive.route?.coordinates[0]);
   if (!center) return null;
 
+  const hazards = routePasses ? [...new Set(routePasses.map(({ hazard }) => hazard))] : knownHazards;
   const nearestHazards = findHazardsInRadius(hazards, center, MARKER_RADIUS_M).slice(0, MAX_MARKER_COUNT);
   // The native map needs its markers in a stable order.
   return nearestHazards
@@ -51,7 +56,7 @@ export function DriveMap({ bottomInset }) {
   useEffect(() => {
     function followVehicle({ drive }) {
       const pose = drive && getVehiclePose(drive);
-      if (pose) mapRef.current.moveTo(pose, { heading: pose.headingDegrees, durationMs: CAMERA_DURATION_MS });
+      if (pose) mapRef.current?.moveTo(pose, { heading: pose.headingDegrees, durationMs: CAMERA_DURATION_MS });
     }
     followVehicle(driveSession.getState());
     return driveSession.subscribe(followVehicle);

@@ -28,6 +28,7 @@ export function DrivePanel({ hasArrived, onHeightChange }) {
           variant={hasArrived ? 'primary' : 'secondary'}
           label={hasArrived ? t('drive.done') : t('drive.end')}
           onPress={() => driveSession.endDrive()}
+          className={hasArrived ? 'min-w-28' : 'min-w-[68px]'}
         />
       </View>
     </View>

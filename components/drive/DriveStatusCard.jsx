@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsOnline } from '../../context/ConnectivityContext.jsx';
 import { useDriveState } from '../../hooks/useDriveState.js';
 import { FLOATING_SHADOW } from '../../utils/theme.js';
 import { IconTile } from '../ui/IconTile.jsx';
@@ -12,16 +13,18 @@ const STATUS_STYLES = {
   clear: { icon: 'shield-check', tone: 'success' },
 };
 
-function getDriveStatus({ drive, hasAllRouteHazards }) {
+function getDriveStatus({ drive, hasAllRouteHazards }, isOnline) {
   if (drive.phase === 'arrived') return 'arrived';
   if (drive.position === null) return 'locating';
-  return drive.phase === 'on_route' && !hasAllRouteHazards ? 'incomplete' : 'clear';
+  const hasAllHazards = drive.phase === 'on_route' ? hasAllRouteHazards : isOnline;
+  return hasAllHazards ? 'clear' : 'incomplete';
 }
 
 /** Replaces the next-hazard card while there is no hazard to show. */
 export function DriveStatusCard() {
   const { t } = useTranslation();
-  const status = useDriveState(getDriveStatus);
+  const isOnline = useIsOnline();
+  const status = useDriveState((state) => getDriveStatus(state, isOnline));
   return (
     <View
       accessible

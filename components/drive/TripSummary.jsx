@@ -6,7 +6,7 @@ import { useDriveState } from '../../hooks/useDriveState.js';
 import { getRemainingTrip } from '../../utils/driveState.js';
 import { Text } from '../ui/Text.jsx';
 
-function formatSummary({ drive, destination, hasAllRouteHazards }, { t, formatDistance, formatDuration }) {
+function formatSummary({ drive, destination, hasAllRouteHazards }, { t, formatDistance, formatDuration, joinDetails }) {
   if (drive.phase === 'arrived') return { title: t('drive.destination'), details: destination.name };
   if (drive.phase !== 'on_route') {
     const details = t('drive.warningsWithin', { distance: formatDistance(drive.alertRadiusM) });
@@ -16,7 +16,7 @@ function formatSummary({ drive, destination, hasAllRouteHazards }, { t, formatDi
   const hazardCount = hasAllRouteHazards && t('drive.hazardsLeft', { count: drive.remainingHazardCount });
   return {
     title: formatDuration(Math.max(durationS * 1000, millisecondsInMinute)),
-    details: [formatDistance(distanceM), hazardCount].filter(Boolean).join(' · '),
+    details: joinDetails([formatDistance(distanceM), hazardCount]),
   };
 }
 

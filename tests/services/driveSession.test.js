@@ -124,6 +124,7 @@ describe('without a connection', () => {
     await startDrive({ hazards: [createHazard('a', [560, 0])] });
 
     await leaveRoute();
+    await emitFixes([180, 0]);
 
     expect(getSpokenTexts()).toEqual(['Pothole nearby, 400 metres away.']);
   });
@@ -187,7 +188,29 @@ describe('with a connection', () => {
     await waitFor(() => expect(getDrive().route).not.toBe(route));
     await emitFixes([165, 0]);
 
-    expect(getDrive()).toMatchObject({ phase: 'on_route', progress: { isMatched: true } });
+    expect(services.driveSession.getState()).toMatchObject({
+      drive: { phase: 'on_route', progress: { isMatched: true } },
+      hasAllRouteHazards: true,
+    });
+  });
+});
+
+describe('while a route request gets no answer', () => {
+  beforeEach(async () => {
+    await setOnline(false);
+    jest.spyOn(services.backend, 'callFunction').mockReturnValue(new Promise(() => {}));
+    await startDrive({ hazards: [createHazard('a', [560, 0])] });
+    await leaveRoute();
+  });
+
+  it('does not warn by radius at once', () => {
+    expect(getSpokenTexts()).toEqual([]);
+  });
+
+  it('warns by radius after 3 more fixes', async () => {
+    await emitFixes([200, 0], [230, 0], [260, 0]);
+
+    expect(getSpokenTexts()).toEqual(['Pothole nearby, 300 metres away.']);
   });
 });
 

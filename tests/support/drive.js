@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createCoordinate } from './driveFixtures.js';
 import { pressControl, setPosition } from './renderApp.jsx';
 
-/** The sample town's fastest route from the centre to this point runs straight north. */
-export const DESTINATION_POINT = [0, 900];
+/** On Citadel Avenue, which runs almost straight north from the sample town's centre: the route is 670 m long. */
+export const DESTINATION_POINT = [-37, 665];
 
 export function getPlannerPath() {
   return `/route-planner?${new URLSearchParams({ ...createCoordinate(DESTINATION_POINT), name: 'North Gate' })}`;
