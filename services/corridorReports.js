@@ -1,7 +1,8 @@
 import { getDocsFromServer, query, startAfter } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import { getCorridorRanges } from '../utils/routeCorridor.js';
-import { createRangeQuery, parseReport, REPORT_QUERY_LIMIT } from './reportQueries.js';
+import { convertSnapshot } from './firestoreRecords.js';
+import { createRangeQuery, REPORT_QUERY_LIMIT } from './reportQueries.js';
 
 const PAGE_TIMEOUT_MS = 20_000;
 
@@ -18,5 +19,5 @@ export async function loadCorridorReports(firestore, routes) {
   const documentsByRange = await Promise.all(
     getCorridorRanges(routes).map((range) => loadAllPages(createRangeQuery(firestore, range))),
   );
-  return documentsByRange.flat().map(parseReport);
+  return documentsByRange.flat().map(convertSnapshot);
 }

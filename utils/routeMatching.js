@@ -37,3 +37,11 @@ export function rankRoutes(routes, hazards) {
   }
   return routes.map((route) => addWarnings(route, hazards)).sort(compareRoutes);
 }
+
+/** Returns what sets `route` apart among the ranked `routes`: `best`, `fewestHazards`, `fastest` or `alternative`. */
+export function classifyRoute(route, routes) {
+  const isFastest = routes.every(({ durationS }) => route.durationS <= durationS);
+  const hasFewestHazards = route === routes[0] && route.hazardCount !== null;
+  if (hasFewestHazards) return isFastest ? 'best' : 'fewestHazards';
+  return isFastest ? 'fastest' : 'alternative';
+}
