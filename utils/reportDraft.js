@@ -14,9 +14,13 @@ function getFixSource({ accuracyM, timeMs }, capturedAtMs) {
   return accuracyM <= MAX_RELIABLE_ACCURACY_M ? 'gps' : 'inaccurateFix';
 }
 
+export function isFixUsable(position) {
+  return (position?.accuracyM ?? Infinity) <= MAX_USABLE_ACCURACY_M;
+}
+
 /** Returns the pin for a hazard seen at `capturedAtMs`, or null without a usable `position`. */
 export function createFixPin(position, capturedAtMs) {
-  if (!position || (position.accuracyM ?? Infinity) > MAX_USABLE_ACCURACY_M) return null;
+  if (!isFixUsable(position)) return null;
   const { lat, lng, accuracyM } = position;
   return { lat, lng, accuracyM, source: getFixSource(position, capturedAtMs) };
 }

@@ -10,7 +10,7 @@ import { Text } from '../ui/Text.jsx';
 import { Touchable } from '../ui/Touchable.jsx';
 
 /** The window width per column at which the longest word of any label, "Schlagloch", fits at the normal font size. */
-const MIN_COLUMN_WIDTH = 90;
+const MIN_COLUMN_WIDTH = 93;
 const MIN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 4;
 const LABEL_STYLE = { fontSize: 12 };
@@ -29,10 +29,10 @@ function CategoryTile({ category, isSelected, isInvalid, onPress }) {
       aria-label={t(`hazard.${category}`)}
       aria-checked={isSelected}
       onPress={onPress}
-      className="grow items-center gap-1.5 rounded-2xl border-2 py-2"
+      className="grow items-center gap-1 rounded-2xl border-2 px-0.5 pb-1.5 pt-2"
       style={surfaceStyle}
     >
-      <IconTile icon={icon} color={color} size={38} isSolid />
+      <IconTile icon={icon} color={color} size={36} isSolid />
       <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.9} style={LABEL_STYLE}>
         {t(`hazard.${category}`)}
       </Text>

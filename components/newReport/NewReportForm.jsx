@@ -10,7 +10,7 @@ import { useDraftPhotos } from '../../hooks/useDraftPhotos.js';
 import { useReportDraft } from '../../hooks/useReportDraft.js';
 import { useSendDraft } from '../../hooks/useSendDraft.js';
 import { navigateBack } from '../../services/navigation.js';
-import { createManualPin, hasDraftContent } from '../../utils/reportDraft.js';
+import { hasDraftContent } from '../../utils/reportDraft.js';
 import { Banner } from '../ui/Banner.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Screen } from '../ui/Screen.jsx';
@@ -73,7 +73,7 @@ export function NewReportForm({ header, storedDraft, initialCoordinate }) {
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-3 px-5 pb-3"
+        contentContainerClassName="gap-2.5 px-5 pb-1"
         onLayout={revealFocusedNote}
         onContentSizeChange={revealFocusedNote}
       >
@@ -90,7 +90,7 @@ export function NewReportForm({ header, storedDraft, initialCoordinate }) {
           category={draft.category}
           address={address}
           isInvalid={missingField === 'pin'}
-          onMove={(coordinate) => updateDraft({ pin: createManualPin(coordinate) })}
+          onChange={(pin) => updateDraft({ pin })}
         />
         <CategoryPicker
           value={draft.category}

@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable.jsx';
 import { CameraModal } from './CameraModal.jsx';
 import { PhotoThumbnail } from './PhotoThumbnail.jsx';
 
-const TILE_SIZE = 72;
+const TILE_SIZE = 68;
 const TILE_STYLE = { width: TILE_SIZE, height: TILE_SIZE };
 const TILE_CLASSES = 'items-center justify-center rounded-2xl border-2';
 

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useFormat } from '../../context/LanguageContext.jsx';
+import { usePositionStore } from '../../context/PositionContext.jsx';
 import { usePermission } from '../../hooks/usePermission.js';
 import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { createFixPin, createManualPin, isFixUsable } from '../../utils/reportDraft.js';
 import { LocationPicker } from '../search/LocationPicker.jsx';
 import { Banner } from '../ui/Banner.jsx';
 import { Icon } from '../ui/Icon.jsx';
@@ -20,30 +23,41 @@ const SOURCE_STYLES = {
 };
 
 /** The map with the report's pin, its address, and how reliable the pin is. */
-export function PinCard({ pin, category, address, isInvalid, onMove }) {
+export function PinCard({ pin, category, address, isInvalid, onChange }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { status: permissionStatus, enablePermission } = usePermission('location');
+  const positionStore = usePositionStore();
+  const hasUsableFix = useStore(positionStore, (state) => isFixUsable(state.position));
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const source = pin?.source ?? 'none';
   const { icon, iconTone, hintTone } = SOURCE_STYLES[source];
 
+  const placePin = (coordinate) => onChange(createManualPin(coordinate));
+
+  function resetPin() {
+    onChange(createFixPin(positionStore.getState().position, Date.now()));
+  }
+
   function handleSelectLocation(coordinate) {
     setIsSearchOpen(false);
-    onMove(coordinate);
+    placePin(coordinate);
   }
 
   return (
     <>
       <View className={`overflow-hidden rounded-2xl border-2 bg-card ${isInvalid ? 'border-danger' : 'border-border'}`}>
-        <PinMap pin={pin} category={category} onMove={onMove} />
-        <View className="absolute end-2 top-2">
+        <PinMap pin={pin} category={category} onMove={placePin} />
+        <View className="absolute end-2 top-2 gap-2">
           <IconButton
             isFloating
             icon="magnify"
             label={t('newReport.searchLocation')}
             onPress={() => setIsSearchOpen(true)}
           />
+          {source === 'manual' && hasUsableFix && (
+            <IconButton isFloating icon="crosshairs-gps" label={t('newReport.useMyPosition')} onPress={resetPin} />
+          )}
         </View>
         <View aria-live="polite" className="flex-row items-center gap-3 px-3.5 py-2.5">
           <Icon name={icon} tone={iconTone} />

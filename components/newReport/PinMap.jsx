@@ -36,7 +36,7 @@ export function PinMap({ pin, category, onMove }) {
 
   const markerProps = { coordinate: pin, label: t('newReport.pin'), onDragEnd: onMove };
   return (
-    <View className="h-[140px]">
+    <View className="h-[132px]">
       <BaseMap
         ref={mapRef}
         initialCenter={initialCamera.center}

@@ -1,26 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../context/ConnectivityContext.jsx';
-import { useOutbox, useOutboxState } from '../../context/OutboxContext.jsx';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
+import { useOutbox } from '../../context/OutboxContext.jsx';
 import { useDuplicatePrompt } from '../../hooks/useDuplicatePrompt.js';
 import { Button } from '../ui/Button.jsx';
-import { ProgressBar } from '../ui/ProgressBar.jsx';
 
-/** The buttons of an Outbox item, or its progress while it is being sent. */
+/** The buttons that send a waiting Outbox item. An item that only needs time or a connection has none. */
 export function OutboxItemActions({ item }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
-  const isSending = useOutboxState((state) => state.sendingItemId === item.id);
-  const confirmDiscard = useConfirmDiscard();
   const getDuplicatePrompt = useDuplicatePrompt();
 
-  async function discardItem() {
-    if (await confirmDiscard()) await outbox.discardItem(item);
-  }
-
-  function getSendActions() {
+  function listActions() {
     if (item.status === 'duplicate') {
       return getDuplicatePrompt(item.duplicate)
         .actions.filter(({ value }) => value !== 'discard')
@@ -29,23 +21,18 @@ export function OutboxItemActions({ item }) {
     if (item.lastError === 'invalid_photo') {
       return [{ label: t('outbox.sendWithoutPhotos'), onPress: () => outbox.retryWithoutPhotos(item) }];
     }
-    const retryAction = { label: t('common.retry'), onPress: () => outbox.retryItem(item) };
-    if (item.status === 'failed') return [retryAction];
-    return isOnline && item.lastError ? [{ ...retryAction, variant: 'secondary' }] : [];
+    const isBackingOff = isOnline && item.status === 'pending' && item.attempts > 0;
+    const canRetry = item.status === 'failed' || isBackingOff;
+    return canRetry ? [{ label: t('common.retry'), onPress: () => outbox.retryItem(item) }] : [];
   }
 
-  if (isSending) {
-    // Starting and submitting each count as one step beside the photos.
-    const progress = (item.uploadedPhotoCount + 1) / (item.photoPaths.length + 2);
-    return <ProgressBar progress={progress} label={t('outbox.message.sending')} />;
-  }
-
+  const actions = listActions();
+  if (actions.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {getSendActions().map((action) => (
-        <Button key={action.label} isCompact className="grow" {...action} />
+      {actions.map((action) => (
+        <Button key={action.label} isCompact className="max-w-full grow" {...action} />
       ))}
-      <Button isCompact className="grow" variant="danger" label={t('outbox.discard')} onPress={discardItem} />
     </View>
   );
 }

@@ -10,28 +10,29 @@ import { Badge } from '../ui/Badge.jsx';
 import { Card } from '../ui/Card.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
 import { Text } from '../ui/Text.jsx';
-import { OutboxItemActions } from './OutboxItemActions.jsx';
+import { OutboxItemStatus } from './OutboxItemStatus.jsx';
 
-/** An unsent report with the reason why it is waiting, and what the user can do about it. */
+/** The card of an unsent report. */
 export function OutboxItemRow({ item }) {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormat();
+  const { formatTimeAgo, joinDetails } = useFormat();
   const nowMs = useNowMs();
   const describeStatus = useOutboxStatus();
   const { icon, tone, label, title, message } = describeStatus(item);
   const { category, note } = item.payload;
+  const locationText = item.address ?? isolateLeftToRight(formatCoordinate(item.payload));
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3.5">
-        <IconTile {...HAZARD_STYLES[category]} />
+        <IconTile {...HAZARD_STYLES[category]} isSolid />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="strong">{t(`hazard.${category}`)}</Text>
             <Badge icon={icon} tone={tone} label={label} />
           </View>
           <Text variant="caption" tone="secondary">
-            {`${item.address ?? isolateLeftToRight(formatCoordinate(item.payload))} · ${formatTimeAgo(item.capturedAtMs, nowMs)}`}
+            {joinDetails([locationText, formatTimeAgo(item.capturedAtMs, nowMs)])}
           </Text>
         </View>
       </View>
@@ -43,13 +44,7 @@ export function OutboxItemRow({ item }) {
           ))}
         </View>
       )}
-      <View aria-live="polite" className="gap-0.5 border-t border-border pt-3">
-        {item.status === 'duplicate' && <Text variant="strong">{title}</Text>}
-        <Text variant="caption" tone={item.status === 'failed' ? 'danger' : 'secondary'}>
-          {message}
-        </Text>
-      </View>
-      <OutboxItemActions item={item} />
+      <OutboxItemStatus item={item} title={title} message={message} />
     </Card>
   );
 }

@@ -70,6 +70,16 @@ describe('the pin', () => {
 
     expect(await waitForReport(user)).toMatchObject(PIN_COORDINATE);
   });
+
+  it('returns to the GPS position after an accidental tap', async () => {
+    await openForm();
+    pressMap(PIN_COORDINATE);
+
+    await pressControl('Move the pin to my position');
+    await pressControl('Send report');
+
+    expect(await waitForReport(user)).toMatchObject(SAMPLE_TOWN_CENTER);
+  });
 });
 
 describe('photos', () => {
