@@ -3,8 +3,6 @@ import { useMapStore } from '../context/MapContext.jsx';
 import { usePositionStore } from '../context/PositionContext.jsx';
 import { STREET_ZOOM } from '../utils/viewport.js';
 
-const POSITION_ZOOM = 15;
-
 /**
  * Drives the camera of the Map tab through `mapRef`. It moves to the first position, unless the user has chosen an area
  * by then, and keeps `selectedCoordinate` centred above the sheet.
@@ -20,7 +18,7 @@ export function useHomeCamera({ selectedCoordinate, sheetHeight }) {
     function moveToAwaitedPosition({ position }) {
       if (!position || !isAwaitingPositionRef.current) return;
       isAwaitingPositionRef.current = false;
-      mapRef.current.moveTo(position, { zoom: POSITION_ZOOM, durationMs: 0 });
+      mapRef.current.moveTo(position, { zoom: STREET_ZOOM, durationMs: 0 });
     }
     moveToAwaitedPosition(positionStore.getState());
     return positionStore.subscribe(moveToAwaitedPosition);
@@ -44,7 +42,7 @@ export function useHomeCamera({ selectedCoordinate, sheetHeight }) {
   /** Moves to the user's position now, or as soon as there is one. */
   function centerOnPosition() {
     const { position } = positionStore.getState();
-    if (position) moveCamera(position, Math.max(mapStore.getState().viewport.zoom, POSITION_ZOOM));
+    if (position) moveCamera(position, Math.max(mapStore.getState().viewport.zoom, STREET_ZOOM));
     else isAwaitingPositionRef.current = true;
   }
 

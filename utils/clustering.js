@@ -7,9 +7,9 @@ import { MAX_ZOOM } from './viewport.js';
  * at most 150 markers; `areaCounts` replaces `reports`.
  */
 export const CLUSTER_LAYERS = {
-  reports: { radius: 36, maxMarkerCount: 88 },
+  reports: { radius: 48, maxMarkerCount: 88 },
   areaCounts: { radius: 56, maxMarkerCount: 88, getItemCount: (cell) => cell.activeCount },
-  pois: { radius: 34, maxMarkerCount: 50 },
+  pois: { radius: 44, maxMarkerCount: 50 },
   pending: { radius: 8, maxMarkerCount: 10 },
 };
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BaseMap } from '../../components/map/BaseMap.jsx';
 import { MapControls, TOP_CONTROLS_HEIGHT } from '../../components/map/MapControls.jsx';
 import { MapLayers } from '../../components/map/MapLayers.jsx';
+import { MapScrim } from '../../components/map/MapScrim.jsx';
 import { SelectionSheet } from '../../components/map/SelectionSheet.jsx';
 import { TAB_BAR_CLEARANCE } from '../../components/ui/Screen.jsx';
 import { useMapState } from '../../context/MapContext.jsx';
@@ -47,6 +48,7 @@ export default function MapScreen() {
           onZoomTo={moveCamera}
         />
       </BaseMap>
+      <MapScrim height={padding.top} />
       <MapControls
         hazardLayer={hazardLayer}
         poiLayer={poiLayer}

@@ -1,36 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { HAZARD_CATEGORIES } from '../../functions/src/domain/categories.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
+import { CategoryChips } from '../ui/CategoryChips.jsx';
 import { Chip, ChipRow } from '../ui/Chip.jsx';
 
 /** The hazard filter chips. Empty `selectedCategories` mean all. */
-export function CategoryFilter({ selectedCategories, onChange }) {
+export function CategoryFilter({ selectedCategories, onChange, isFloating = true }) {
   const { t } = useTranslation();
-
-  function toggleCategory(category) {
-    const otherCategories = selectedCategories.filter((selectedCategory) => selectedCategory !== category);
-    onChange(selectedCategories.includes(category) ? otherCategories : [...otherCategories, category]);
-  }
-
   return (
     <ChipRow>
       <Chip
         label={t('common.all')}
         isSelected={selectedCategories.length === 0}
-        isFloating
+        isFloating={isFloating}
         onPress={() => onChange([])}
       />
-      {HAZARD_CATEGORIES.map((category) => (
-        <Chip
-          key={category}
-          label={t(`hazardFilter.${category}`)}
-          icon={HAZARD_STYLES[category].icon}
-          iconColor={HAZARD_STYLES[category].color}
-          isSelected={selectedCategories.includes(category)}
-          isFloating
-          onPress={() => toggleCategory(category)}
-        />
-      ))}
+      <CategoryChips
+        categories={HAZARD_CATEGORIES}
+        styles={HAZARD_STYLES}
+        getLabel={(category) => t(`hazardFilter.${category}`)}
+        selectedCategories={selectedCategories}
+        isFloating={isFloating}
+        onChange={onChange}
+      />
     </ChipRow>
   );
 }

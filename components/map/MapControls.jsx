@@ -48,9 +48,14 @@ export function MapControls({ hazardLayer, poiLayer, isHidden, onRecenter }) {
             onRecenter={onRecenter}
           />
         </View>
-        <View pointerEvents="none" className="justify-center" style={{ height: ATTRIBUTION_HEIGHT }}>
+        <View pointerEvents="none" className="items-center justify-center" style={{ height: ATTRIBUTION_HEIGHT }}>
           {poiLayer.pois.length > 0 && (
-            <Text variant="caption" tone="secondary" align="center" maxFontSizeMultiplier={1}>
+            <Text
+              variant="caption"
+              tone="secondary"
+              maxFontSizeMultiplier={1}
+              className="rounded-lg bg-background px-2"
+            >
               {t('map.poiCredit')}
             </Text>
           )}

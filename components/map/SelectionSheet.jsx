@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/LanguageContext.jsx';
 import { useMapState } from '../../context/MapContext.jsx';
 import { PoiRow } from '../nearby/PoiRow.jsx';
 import { PoiSheet } from '../nearby/PoiSheet.jsx';
@@ -9,6 +10,7 @@ import { SheetHeader } from '../ui/SheetHeader.jsx';
 
 function MarkerListSheet({ reports, pois, ...sheetProps }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormat();
   const setSelection = useMapState((state) => state.setSelection);
   const countLabels = [
     reports.length > 0 && t('map.reportCount', { count: reports.length }),
@@ -17,11 +19,7 @@ function MarkerListSheet({ reports, pois, ...sheetProps }) {
 
   return (
     <Sheet maxHeightRatio={0.65} {...sheetProps}>
-      <SheetHeader
-        icon="map-marker-multiple"
-        label={countLabels.filter(Boolean).join(' · ')}
-        title={t('map.markerListTitle')}
-      />
+      <SheetHeader icon="map-marker-multiple" label={joinDetails(countLabels)} title={t('map.markerListTitle')} />
       {reports.map((report) => (
         <ReportRow
           key={report.id}

@@ -16,7 +16,7 @@ function getAuthorKey(report, isOwnReport) {
 
 export function ReportDetails({ report, isOwnReport }) {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormat();
+  const { formatTimeAgo, joinDetails } = useFormat();
   const nowMs = useNowMs();
   const timeTexts = [
     t('report.reportedAt', { timeAgo: formatTimeAgo(report.createdAtMs, nowMs) }),
@@ -30,7 +30,7 @@ export function ReportDetails({ report, isOwnReport }) {
       <View className="gap-0.5">
         <Text variant="strong">{getReportLocationText(report)}</Text>
         <Text variant="caption" tone="secondary">
-          {timeTexts.filter(Boolean).join(' · ')}
+          {joinDetails(timeTexts)}
         </Text>
         <View className="flex-row items-center gap-1">
           <Icon name="account-circle-outline" size={15} tone="secondary" />

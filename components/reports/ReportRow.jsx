@@ -8,7 +8,7 @@ import { Row } from '../ui/Row.jsx';
 /** A report's category, address and age. Other props go to `Row`. */
 export function ReportRow({ report, ...rowProps }) {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormat();
+  const { formatTimeAgo, joinDetails } = useFormat();
   const nowMs = useNowMs();
   const { icon, color } = HAZARD_STYLES[report.category];
   return (
@@ -16,7 +16,7 @@ export function ReportRow({ report, ...rowProps }) {
       icon={icon}
       iconColor={color}
       title={t(`hazard.${report.category}`)}
-      subtitle={`${formatTimeAgo(report.createdAtMs, nowMs)} · ${getReportLocationText(report)}`}
+      subtitle={joinDetails([formatTimeAgo(report.createdAtMs, nowMs), getReportLocationText(report)])}
       {...rowProps}
     />
   );
