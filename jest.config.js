@@ -1,10 +1,22 @@
 // Packages that ship ES modules or JSX, matched by prefix.
 const UNTRANSPILED_PACKAGES = [
   ...['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', 'nativewind', '@gorhom', '@likashefqet'],
-  ...['supercluster', 'kdbush', 'geokdbush', 'flatbush', 'flatqueue', 'tinyqueue', 'cheap-ruler', 'p-timeout'],
+  ...[
+    'supercluster',
+    'kdbush',
+    'geokdbush',
+    'flatbush',
+    'flatqueue',
+    'tinyqueue',
+    'cheap-ruler',
+    'p-timeout',
+    'p-limit',
+    'yocto-queue',
+  ],
 ];
 
 const baseProject = {
+  clearMocks: true,
   testEnvironment: '<rootDir>/tests/support/jest/environment.cjs',
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -20,8 +32,13 @@ function createPhoneProject({ displayName, platform, directories, usesFunctionsE
     roots: ['<rootDir>/tests'],
     testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js?(x)`),
     resolver: '<rootDir>/tests/support/jest/resolver.cjs',
-    moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/jest/emptyStylesheet.js' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/support/jest/emptyStylesheet.js',
+      // Metro bundles these packages from source. Their CommonJS builds break the worklets in them.
+      '^(@gorhom/bottom-sheet|@likashefqet/react-native-image-zoom)$': '<rootDir>/node_modules/$1/src/index.ts',
+    },
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'], usesFunctionsEmulator },
+    setupFiles: ['<rootDir>/tests/support/jest/matchHermes.js'],
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/jest/seedProperties.js',
       '<rootDir>/tests/support/jest/setUpPhone.js',

@@ -8,6 +8,7 @@ import { defineInt, defineSecret, defineString, projectID } from 'firebase-funct
 import { createFirestoreMediaStore } from './src/adapters/firestoreMediaStore.js';
 import { createGatewayPushSender } from './src/adapters/gatewayPushSender.js';
 import { createSmtpMailer } from './src/adapters/smtpMailer.js';
+import { loadTranslator } from './src/core/translations.js';
 import { createFunctions } from './src/createFunctions.js';
 import { FUNCTIONS_REGION, getDeployedFunctionName } from './src/domain/deployment.js';
 import { createGeo } from './src/geo/createGeo.js';
@@ -33,6 +34,7 @@ function createDependencies() {
     clock: { getNowMs: Date.now },
     logger,
     signInCodeSecret: signInCodeSecret.value(),
+    getTranslator: (language) => loadTranslator(path.join(import.meta.dirname, 'locales'), language),
     geo: createGeo({ dataDirectory: path.join(import.meta.dirname, 'regions') }),
     mailer: createSmtpMailer({
       host: smtpHost.value(),

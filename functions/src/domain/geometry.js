@@ -4,7 +4,7 @@ function createRuler(lat) {
   return new CheapRuler(lat, 'meters');
 }
 
-function wrapLongitude(lng) {
+export function wrapLongitude(lng) {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.sign(lng);
 }
 
@@ -23,12 +23,17 @@ export function offsetCoordinate(origin, { eastM = 0, northM = 0 }) {
   return { lat, lng: wrapLongitude(lng) };
 }
 
-/** Returns the bounds that enclose a circle. `west` exceeds `east` when they cross the antimeridian. */
-export function getBoundsAround(center, radiusM) {
-  const [west, south, east, north] = createRuler(center.lat).bufferPoint([center.lng, center.lat], radiusM);
+/** Clamps the latitudes and wraps the longitudes. `west` exceeds `east` when the result crosses the antimeridian. */
+export function normalizeBounds({ south, west, north, east }) {
   const latitudeRange = { south: Math.max(south, -90), north: Math.min(north, 90) };
   if (east - west >= 360) return { ...latitudeRange, west: -180, east: 180 };
   return { ...latitudeRange, west: wrapLongitude(west), east: wrapLongitude(east) };
+}
+
+/** Returns the bounds that enclose a circle. */
+export function getBoundsAround(center, radiusM) {
+  const [west, south, east, north] = createRuler(center.lat).bufferPoint([center.lng, center.lat], radiusM);
+  return normalizeBounds({ south, west, north, east });
 }
 
 export function isWithinBounds({ lat, lng }, { south, west, north, east }) {

@@ -5,7 +5,7 @@ const LIMIT = { name: 'test', subject: 'subject', maxEventCount: 2, windowMs: 10
 async function attemptEvent(nowMs) {
   const { readRateLimit } = await importServerModule('functions/src/core/rateLimit.js');
   const { firestore } = backend;
-  return firestore.runTransaction(async (transaction) => {
+  return backend.runTransaction(async (transaction) => {
     const rateLimit = await readRateLimit(transaction, { ...LIMIT, firestore, nowMs });
     if (rateLimit.retryAfterMs === 0) rateLimit.recordEvent();
     return rateLimit.retryAfterMs;

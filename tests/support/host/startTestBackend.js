@@ -52,6 +52,8 @@ function createBackend({ projectId, functionsPort }) {
     logEntries: logger.entries,
     dependencies,
     functions,
+    // The Admin SDK accepts only a promise of its own context from a transaction callback.
+    runTransaction: (callback) => firestore.runTransaction(async (transaction) => callback(transaction)),
     runJob: (name) => functions[name].run(),
     runTrigger: (name, params) => functions[name].run({ params }),
     stop: () => deleteApp(adminApp),

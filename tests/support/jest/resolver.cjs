@@ -1,7 +1,8 @@
 const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolver');
 const resolveWorkletsModule = require('react-native-worklets/jest/resolver');
 
-const NODE_PACKAGES = /^(firebase|@firebase|@grpc)(\/|$)/;
+// `@firebase/auth` keeps its React Native build, the only one with `getReactNativePersistence`.
+const NODE_PACKAGES = /^(firebase\/|@firebase\/(?!auth$)|@grpc\/)/;
 
 /** Resolves the Firebase SDK to its Node build, which can reach the emulators from Jest, and the rest as a phone does. */
 module.exports = function resolveModule(request, options) {

@@ -1,0 +1,50 @@
+import { loadTranslator } from '../../functions/src/core/translations.js';
+import { getLanguage } from '../../functions/src/domain/languages.js';
+import { createFormatters } from '../../utils/createFormatters.js';
+
+const MINUTE_MS = 60_000;
+
+async function loadFormatters(code) {
+  return createFormatters(getLanguage(code), await loadTranslator('locales', code));
+}
+
+it.each([
+  ['en', 6.4, '6 m'],
+  ['en', 243, '240 m'],
+  ['en', 996, '1 km'],
+  ['de', 1140, '1,1 km'],
+  ['ar', 240, '٢٤٠ م'],
+  ['ku', 1500, '١٫٥ کم'],
+])('formats a distance in %s: %d m as "%s"', async (code, distanceM, expectedText) => {
+  expect((await loadFormatters(code)).formatDistance(distanceM)).toBe(expectedText);
+});
+
+it.each([
+  [1500, '2 s'],
+  [59_500, '1 min'],
+  [90 * MINUTE_MS, '1 h 30 min'],
+  [26 * 60 * MINUTE_MS, '1 d 2 h'],
+])('formats a duration of %d ms as "%s"', async (durationMs, expectedText) => {
+  expect((await loadFormatters('en')).formatDuration(durationMs)).toBe(expectedText);
+});
+
+it.each([
+  [1, 'قبل دقيقة'],
+  [2, 'قبل دقيقتين'],
+  [5, 'قبل ٥ دقائق'],
+  [25, 'قبل ٢٥ دقيقة'],
+])('uses the Arabic plural form for %d minutes ago', async (minuteCount, expectedText) => {
+  expect((await loadFormatters('ar')).formatTimeAgo(0, minuteCount * MINUTE_MS)).toBe(expectedText);
+});
+
+it('formats a time ahead of the phone clock as just now', async () => {
+  expect((await loadFormatters('en')).formatTimeAgo(5 * MINUTE_MS, 0)).toBe('just now');
+});
+
+it('formats a calendar date without shifting the day', async () => {
+  expect((await loadFormatters('de')).formatCalendarDate('2027-03-31')).toBe('31. März 2027');
+});
+
+it('isolates an Arabic detail in an English list', async () => {
+  expect((await loadFormatters('en')).joinDetails(['النور', null, '240 m'])).toBe('\u2068النور\u2069 · 240 m');
+});
