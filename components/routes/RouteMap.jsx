@@ -12,6 +12,7 @@ import { PinMarker } from '../map/PinMarker.jsx';
 
 const MAX_MARKER_COUNT = 80;
 const HAZARD_ZOOM = 17;
+const AVOIDED_HAZARD_OPACITY = 0.45;
 
 /** Returns the hazards to draw, in a stable order. Past the limit, those of the selected route take precedence. */
 function selectMarkerHazards({ routes, selectedRoute, selectedHazard }) {
@@ -36,6 +37,7 @@ export function RouteMap({
   const { colors } = useTheme();
   const viewport = useMapState((state) => state.viewport);
   const mapRef = useRef(null);
+  const selectedRouteHazards = new Set(selectedRoute?.warnings.map(({ hazard }) => hazard));
 
   const moveCamera = useEffectEvent(() => {
     const coordinates = [origin, destination, ...routes.flatMap((route) => route.coordinates)].filter(Boolean);
@@ -71,6 +73,7 @@ export function RouteMap({
           category={hazard.category}
           coordinate={hazard}
           isSelected={hazard === selectedHazard}
+          opacity={selectedRouteHazards.has(hazard) ? 1 : AVOIDED_HAZARD_OPACITY}
           onPress={() => onSelectHazard(hazard)}
         />
       ))}

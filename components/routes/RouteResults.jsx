@@ -87,13 +87,14 @@ export function RouteResults({ plan, destination, selectedRoute, selectedHazard,
           </View>
         }
       />
-      <Button
-        icon="navigation-variant"
-        label={t('routes.start')}
-        isLoading={isStarting}
-        onPress={() => startDrive({ route: selectedRoute, destination, hazards: plan.hazards })}
-        className="mx-5 mt-2"
-      />
+      <View className="border-t border-border px-5 pt-2.5">
+        <Button
+          icon="navigation-variant"
+          label={t('routes.start')}
+          isLoading={isStarting}
+          onPress={() => startDrive({ route: selectedRoute, destination, hazards: plan.hazards })}
+        />
+      </View>
     </>
   );
 }

@@ -13,7 +13,3 @@ export const ONE_BRIDGE_TRIP = { origin: SAMPLE_TOWN_CENTER, destination: { lat:
 
 /** Follows the one-way Post Office Street from its start to its end. */
 export const ONE_WAY_TRIP = { origin: { lat: 35.89953, lng: 43.79532 }, destination: { lat: 35.89362, lng: 43.7959 } };
-
-export function getPlannerPath({ lat, lng }, name = 'Test destination') {
-  return `/route-planner?lat=${lat}&lng=${lng}&name=${encodeURIComponent(name)}`;
-}

@@ -3,7 +3,7 @@ import { compareRoutes, ROUTE_HAZARD_RADIUS_M } from '../../domain/routes.js';
 import { decodePolyline } from './polyline.js';
 
 /** A route is offered only when it takes at most this many times as long as the fastest. */
-export const MAX_DURATION_RATIO = 1.4;
+const MAX_DURATION_RATIO = 1.4;
 const MAX_ROUTE_COUNT = 3;
 /** An additional route must differ from each selected one for this share of its length. */
 const MIN_DISTINCT_RATIO = 0.15;
