@@ -44,13 +44,10 @@ export function createOutbox(uid, { backend, photos }) {
       return backend.callFunction(...callArguments);
     }
     const onPhotoUploaded = (uploadedPhotoCount) => isItemCurrent(item) && updateItem(item.id, { uploadedPhotoCount });
+    const context = { callFunction, photos, onPhotoUploaded };
 
     try {
-      const {
-        outcome,
-        duplicateId,
-        lastError = null,
-      } = await sendOutboxItem(item, { callFunction, photos, onPhotoUploaded });
+      const { outcome, duplicateId, lastError = null } = await sendOutboxItem(item, context);
       if (outcome !== 'duplicate') return { outcome };
       const duplicate = await identifyDuplicate(duplicateId);
       return { outcome, changes: { status: 'duplicate', duplicate, duplicateAnswer: null, lastError } };

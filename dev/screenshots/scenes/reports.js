@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { createOutboxItem } from '../../../utils/outboxItems.js';
+import { estimateViewport } from '../../../utils/viewport.js';
 import { drawHazardPhoto } from '../../drawHazardPhoto.js';
 import { SAMPLE_TOWN_CENTER } from '../../sampleRegion/center.js';
 import { TEST_LOGINS } from '../../seed/logins.js';
@@ -20,7 +21,7 @@ async function fillForm({ page, t, pressControl }) {
   await pressControl(t('hazard.pothole_crack'), 'radio');
   await pressControl(t('newReport.takePhoto'));
   await pressControl(t('camera.shutter'));
-  await page.getByRole('button', { name: t('newReport.removePhoto', { number: 1 }) }).waitFor();
+  await page.locator('img[src^="data:image/jpeg"]').waitFor();
 }
 
 export const scenes = [
@@ -34,6 +35,7 @@ export const scenes = [
     ...NEW_REPORT_SCENE,
     name: 'new-report-location-denied',
     permissions: { location: 'denied' },
+    storage: { 'map.viewport': estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 15 }) },
     prepare: ({ t, pressControl }) => pressControl(t('newReport.send')),
   },
   {

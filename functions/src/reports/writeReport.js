@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { DELETED_AUTHOR_ID } from '../domain/reports.js';
 import { markHeatmapChange } from '../heatmap/markHeatmapChange.js';
 
@@ -43,6 +43,19 @@ export function writeReport(transaction, { snapshot, changes, nowMs }) {
     markHeatmapChange(transaction, { firestore: snapshot.ref.firestore, geohash: report.geohash });
   }
   return report;
+}
+
+/**
+ * Sets the address of a report and of its public copy, where they still exist. It reads nothing: a transaction would
+ * deadlock with a simultaneous vote. `reports` goes first, so that a `writeReport` in between publishes the address too.
+ */
+export async function updateAddress(snapshot, address) {
+  try {
+    await snapshot.ref.update({ address });
+    await getPublicReference(snapshot).update({ address });
+  } catch (error) {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  }
 }
 
 /** An empty `reportTombstones` document keeps the id of a deleted report, so that a late retry does not restore it. */

@@ -1,8 +1,7 @@
 import { defineCreateTrigger } from '../core/definitions.js';
-import { runTransaction } from '../core/runTransaction.js';
 import { DEFAULT_LANGUAGE_CODE, getLanguage } from '../domain/languages.js';
 import { GAZETTEER_FUNCTION_OPTIONS } from '../geo/functionOptions.js';
-import { writeReport } from './writeReport.js';
+import { updateAddress } from './writeReport.js';
 
 async function findAddress({ authorId, lat, lng }, { firestore, geo, logger }) {
   const author = await firestore.collection('users').doc(authorId).get();
@@ -20,16 +19,9 @@ export const writeReportAddress = defineCreateTrigger({
   document: 'reports/{reportId}',
   options: GAZETTEER_FUNCTION_OPTIONS,
   async handler({ reportId }, dependencies) {
-    const { firestore, clock } = dependencies;
-    const reference = firestore.collection('reports').doc(reportId);
-    const report = (await reference.get()).data();
-    if (!report || report.address) return;
-    const address = await findAddress(report, dependencies);
-    if (!address) return;
-
-    await runTransaction(firestore, async (transaction) => {
-      const snapshot = await transaction.get(reference);
-      if (snapshot.exists) writeReport(transaction, { snapshot, changes: { address }, nowMs: clock.getNowMs() });
-    });
+    const snapshot = await dependencies.firestore.collection('reports').doc(reportId).get();
+    if (!snapshot.exists || snapshot.get('address')) return;
+    const address = await findAddress(snapshot.data(), dependencies);
+    if (address) await updateAddress(snapshot, address);
   },
 });

@@ -118,6 +118,16 @@ describe('the duplicate check', () => {
     expect(await listDocuments('reports')).toHaveLength(1);
   });
 
+  it('lets only one of two simultaneous submissions at the same spot through', async () => {
+    const users = [user, await createTestUser()];
+
+    const results = await Promise.all(
+      users.map((author) => callFunctionWithRetry(author, 'submitReport', createSubmission())),
+    );
+
+    expect(results.map((result) => result.submissionResult).sort()).toEqual(['created', 'duplicate']);
+  });
+
   it('matches across the antimeridian', async () => {
     await createTestReport({ lat: -16.8, lng: 179.99995 });
 

@@ -41,3 +41,12 @@ it('does not restore a report that is deleted during the lookup', async () => {
 
   expect(await listDocuments('reports')).toEqual([]);
 });
+
+it('adds the address to a resolved report without publishing it', async () => {
+  report = await createTestReport({ status: 'resolved' });
+
+  await runTrigger(async () => 'Bazaar Street 1');
+
+  expect((await getDocument(`reports/${report.id}`)).address).toBe('Bazaar Street 1');
+  expect(await getDocument(`publicReports/${report.id}`)).toBeUndefined();
+});
