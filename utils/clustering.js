@@ -8,7 +8,7 @@ import { MAX_ZOOM } from './viewport.js';
  */
 export const CLUSTER_LAYERS = {
   reports: { radius: 48, maxMarkerCount: 88 },
-  areaCounts: { radius: 56, maxMarkerCount: 88, getItemCount: (cell) => cell.activeCount },
+  areaCounts: { radius: 48, maxMarkerCount: 88, getItemCount: (cell) => cell.activeCount },
   pois: { radius: 44, maxMarkerCount: 50 },
   pending: { radius: 8, maxMarkerCount: 10 },
 };

@@ -13,6 +13,9 @@ import { useHomeCamera } from '../../hooks/useHomeCamera.js';
 import { useReport } from '../../hooks/useReport.js';
 import { useVisiblePois } from '../../hooks/useVisiblePois.js';
 
+/** A pin rises above its coordinate, so this much padding centres it between the status bar and the sheet. */
+const SELECTED_PIN_HEIGHT = 56;
+
 export default function MapScreen() {
   const insets = useSafeAreaInsets();
   const viewport = useMapState((state) => state.viewport);
@@ -28,7 +31,7 @@ export default function MapScreen() {
     sheetHeight,
   });
   const padding = selection
-    ? { top: insets.top, bottom: sheetHeight }
+    ? { top: insets.top + SELECTED_PIN_HEIGHT, bottom: sheetHeight }
     : { top: insets.top + TOP_CONTROLS_HEIGHT, bottom: insets.bottom + TAB_BAR_CLEARANCE };
 
   return (
@@ -48,7 +51,7 @@ export default function MapScreen() {
           onZoomTo={moveCamera}
         />
       </BaseMap>
-      <MapScrim height={padding.top} />
+      <MapScrim height={selection ? insets.top : padding.top} />
       <MapControls
         hazardLayer={hazardLayer}
         poiLayer={poiLayer}

@@ -41,16 +41,10 @@ export function AuthorActions({ report, canEditNote, onDeleted }) {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {canEditNote && (
-        <Button
-          label={t('report.note.edit')}
-          icon="pencil"
-          onPress={() => router.navigate('/report/note')}
-          className="grow"
-        />
+        <Button label={t('report.note.edit')} onPress={() => router.navigate('/report/note')} className="grow" />
       )}
       <Button
         label={t('common.delete')}
-        icon="trash-can-outline"
         variant="danger"
         isLoading={isDeleting}
         onPress={deleteReport}

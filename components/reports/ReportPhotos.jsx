@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../ui/Touchable.jsx';
 import { PhotoViewer } from './PhotoViewer.jsx';
 import { RemotePhoto } from './RemotePhoto.jsx';
+
+const WINDOW_HEIGHT_RATIO = 0.17;
 
 /** A mosaic of a report's photos. A tap opens them full screen. */
 export function ReportPhotos({ photoUrls }) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState(null);
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   if (photoUrls.length === 0) return null;
 
   const [firstTile, secondTile, ...otherTiles] = photoUrls.map((url, index) => (
@@ -24,7 +27,7 @@ export function ReportPhotos({ photoUrls }) {
 
   return (
     <>
-      <View className="h-36 flex-row gap-2.5">
+      <View className="flex-row gap-2.5" style={{ height }}>
         <View className="flex-[5]">{firstTile}</View>
         {secondTile && (
           <View className="flex-[3] gap-2.5">

@@ -22,7 +22,8 @@ function createSheetWaiter(key) {
 async function zoomOut(page, zoomDelta) {
   await page.mouse.move(160, 420);
   await page.mouse.wheel(0, 300 * zoomDelta);
-  await page.waitForTimeout(1500);
+  await page.waitForTimeout(1000);
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
 }
 
 export const scenes = [
@@ -40,14 +41,14 @@ export const scenes = [
     name: 'map-zoomed-out-without-location',
     path: '/',
     permissions: { location: 'denied' },
-    storage: { 'map.viewport': estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 12.9 }) },
+    storage: { 'map.viewport': estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 12.2 }) },
     prepare: ({ page }) => page.getByTestId('map-view').getByRole('button').first().waitFor(),
   },
   {
     name: 'map-empty',
     path: '/',
     login: 'driver',
-    position: { lat: 35.9, lng: 43.8235 },
+    position: { lat: 35.9, lng: 43.822 },
     prepare: ({ page, t }) => page.getByText(t('map.empty.title')).waitFor(),
   },
   {
