@@ -7,6 +7,7 @@ import { secureStoreMock } from 'expo-secure-store';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { useEffect, useState } from 'react';
 import { ServicesProvider } from '../../context/ServicesContext.jsx';
 import { connectToEmulators, createEmulatorConfig } from '../../dev/emulators/clientConfig.js';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
@@ -32,6 +33,15 @@ beforeEach(async () => {
 
 afterEach(stopApp);
 
+/** Mounts the app after `renderRouter` has returned: the Firebase SDK and SWR would keep its fake timers. */
+function DeferredProvider({ appServices, children }) {
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => {
+    Promise.resolve(true).then(setIsMounted);
+  }, []);
+  return isMounted && <ServicesProvider services={appServices}>{children}</ServicesProvider>;
+}
+
 /** Creates the phone's real services, on mocked native modules and this test's backend, signed in as `user`. */
 export async function createTestServices({ user } = {}) {
   await stopApp();
@@ -50,10 +60,8 @@ export async function createTestServices({ user } = {}) {
 export async function restartApp({ user, path = '/', prepareServices } = {}) {
   const appServices = await createTestServices({ user });
   await prepareServices?.(appServices);
-  const wrapper = ({ children }) => <ServicesProvider services={appServices}>{children}</ServicesProvider>;
+  const wrapper = ({ children }) => <DeferredProvider appServices={appServices}>{children}</DeferredProvider>;
   const view = renderRouter('./app', { initialUrl: path, wrapper });
-  // `renderRouter` installs fake timers, which would stall the Firebase SDK.
-  jest.runOnlyPendingTimers();
   jest.useRealTimers();
   await screen.findByTestId('screens');
   return view;

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { useShowOnMap } from '../../context/MapContext.jsx';
+import { useNearestPois } from '../../hooks/useNearestPois.js';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
+import { POI_HAZARD_RADIUS_M, selectNearest } from '../../utils/proximity.js';
+import { Banner } from '../ui/Banner.jsx';
+import { ErrorState } from '../ui/ErrorState.jsx';
+import { List } from '../ui/List.jsx';
+import { Skeleton } from '../ui/Skeleton.jsx';
+import { StateView } from '../ui/StateView.jsx';
+import { DistanceLabel } from './DistanceLabel.jsx';
+import { OsmCredit } from './OsmCredit.jsx';
+import { PoiRow } from './PoiRow.jsx';
+
+function EmptyState({ isLoading, isFromCache, isOutsideCoverage, error, refresh }) {
+  const { t } = useTranslation();
+  if (isLoading) return <Skeleton rowCount={6} />;
+  if (isFromCache) return <ErrorState error={error} onRetry={error && refresh} />;
+  if (isOutsideCoverage)
+    return (
+      <StateView icon="map-marker-off-outline" title={t('nearby.noData.title')} message={t('nearby.noData.message')} />
+    );
+  return (
+    <StateView icon="map-search-outline" title={t('nearby.noPlaces.title')} message={t('nearby.noPlaces.message')} />
+  );
+}
+
+export function NearestPoiList({ origin, categories, isOpenNow, reports }) {
+  const { t } = useTranslation();
+  const showOnMap = useShowOnMap();
+  const result = useNearestPois({ origin, categories, isOpenNow });
+  const { pois, isFromCache, error, refresh } = result;
+  const refreshProps = usePullToRefresh(refresh);
+  const hasPois = pois.length > 0;
+
+  function renderPoi(poi) {
+    return (
+      <PoiRow
+        poi={poi}
+        hazardCount={selectNearest(reports, poi, POI_HAZARD_RADIUS_M).length}
+        trailing={<DistanceLabel origin={origin} target={poi} />}
+        onPress={() => showOnMap({ type: 'poi', poi })}
+      />
+    );
+  }
+
+  return (
+    <List
+      isTab
+      items={pois}
+      renderItem={renderPoi}
+      header={
+        hasPois &&
+        isFromCache && (
+          <Banner
+            icon="cloud-off-outline"
+            tone="warning"
+            message={t('nearby.cachedPlaces')}
+            actionLabel={t('common.retry')}
+            onAction={error && refresh}
+          />
+        )
+      }
+      footer={hasPois && <OsmCredit />}
+      emptyState={<EmptyState {...result} />}
+      {...refreshProps}
+    />
+  );
+}

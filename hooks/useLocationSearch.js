@@ -1,0 +1,43 @@
+import useSWR from 'swr';
+import { useDebounce } from 'use-debounce';
+import { useLanguage } from '../context/LanguageContext.jsx';
+import { useMapState } from '../context/MapContext.jsx';
+import { useServices } from '../context/ServicesContext.jsx';
+import { MAX_SEARCH_QUERY_LENGTH } from '../functions/src/domain/geoSchemas.js';
+import { searchLocations } from '../services/poiRequests.js';
+import { roundCoordinate } from '../utils/roundCoordinate.js';
+
+const DEBOUNCE_MS = 200;
+
+function getStatus({ query, isPending, results, error }) {
+  if (query === '') return 'idle';
+  if (query.length > MAX_SEARCH_QUERY_LENGTH) return 'too_long';
+  if (isPending) return results?.length > 0 ? 'ready' : 'loading';
+  return error ? 'error' : 'ready';
+}
+
+/**
+ * Searches for `text` as it is typed, preferring results near the map's centre. Responses are keyed by query, so a
+ * slow earlier one never replaces a newer one. The previous `results` stay while `isPending`.
+ */
+export function useLocationSearch(text) {
+  const { backend } = useServices();
+  const { language } = useLanguage();
+  const mapCenter = useMapState((state) => state.viewport.center);
+  const query = text.trim();
+  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
+  const isValidQuery = debouncedQuery !== '' && debouncedQuery.length <= MAX_SEARCH_QUERY_LENGTH;
+  const request = { query: debouncedQuery, language, biasCoordinate: roundCoordinate(mapCenter) };
+  const {
+    data: results,
+    error,
+    isLoading,
+    mutate,
+  } = useSWR(isValidQuery && ['search', request], () => searchLocations(backend, request), {
+    keepPreviousData: true,
+    shouldRetryOnError: false,
+  });
+  const isPending = query !== debouncedQuery || isLoading;
+
+  return { status: getStatus({ query, isPending, results, error }), isPending, results, error, retry: () => mutate() };
+}

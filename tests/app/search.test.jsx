@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { interceptFunction } from '../support/interceptFunction.js';
+import { pressControl, renderApp, restartApp, setOnline } from '../support/renderApp.jsx';
+
+function typeQuery(text) {
+  fireEvent.changeText(screen.getByLabelText('Search an address or place'), text);
+}
+
+it('opens the sheet of a result that was typed with a mistake', async () => {
+  await renderApp({ path: '/search' });
+
+  typeQuery('  zerin STADIUN ');
+  await pressControl(/Zerin Stadium/);
+
+  expect(await screen.findByRole('heading', { name: 'Zerin Stadium' })).toBeOnTheScreen();
+});
+
+it('lists a chosen result as recent after a restart', async () => {
+  await renderApp({ path: '/search' });
+  typeQuery('Zerin Stadium');
+  await pressControl(/Zerin Stadium/);
+
+  await restartApp({ path: '/search' });
+
+  expect(await screen.findByRole('button', { name: /Zerin Stadium/ })).toBeOnTheScreen();
+});
+
+it('keeps the newer results when an earlier response arrives late', async () => {
+  const resolversByQuery = {};
+  const sendRequest = ({ query }) => new Promise((resolve) => (resolversByQuery[query] = resolve));
+  const respondTo = (name) =>
+    act(async () => resolversByQuery[name]({ results: [{ id: name, kind: 'street', name, lat: 0, lng: 0 }] }));
+  await renderApp({ path: '/search', prepareServices: interceptFunction('searchAddress', sendRequest) });
+  for (const query of ['Earlier', 'Newer']) {
+    typeQuery(query);
+    await waitFor(() => expect(resolversByQuery).toHaveProperty(query));
+  }
+
+  await respondTo('Newer');
+  await respondTo('Earlier');
+
+  expect(screen.getByText(/Earlier|Newer/)).toHaveTextContent('Newer');
+});
+
+it('says when nothing matches', async () => {
+  await renderApp({ path: '/search' });
+
+  typeQuery('qqqqqqqq');
+
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+});
+
+it('names the limit for a query that is too long', async () => {
+  await renderApp({ path: '/search' });
+
+  typeQuery('a'.repeat(121));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Use at most 120 characters.');
+});
+
+it('says that there is no connection when offline', async () => {
+  await renderApp({ path: '/search' });
+  await setOnline(false);
+
+  typeQuery('Bazaar');
+
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
