@@ -32,7 +32,7 @@ export function OwnReportList() {
         title={t('myReports.emptyTitle')}
         message={t('myReports.emptyMessage', { points: REPORT_POINTS })}
         actionLabel={t('tabs.newReport')}
-        onAction={() => router.push('/report/new')}
+        onAction={() => router.navigate('/report/new')}
       />
     );
   }

@@ -44,7 +44,7 @@ export function EmailStep({ defaultEmail, onSubmit }) {
         icon="shield-lock-outline"
         variant="plain"
         isCompact
-        onPress={() => router.push('/settings/privacy')}
+        onPress={() => router.navigate('/settings/privacy')}
       />
     </SignInStep>
   );

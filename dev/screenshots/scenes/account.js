@@ -1,6 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { fetchMails } from '../../mailInbox.js';
 
+/** Outside the sample town, so that no proximity alert covers the screen. */
+const HAZARD_FREE_POSITION = { lat: 35, lng: 43 };
+
 /** Each capture uses a new address, because an address gets one code a minute. */
 async function requestCode({ page, t, pressControl }) {
   const email = `rojin${randomInt(100_000)}@agadar.test`;
@@ -36,12 +39,14 @@ export const scenes = [
     name: 'profile',
     path: '/profile',
     login: 'driver',
+    position: HAZARD_FREE_POSITION,
     prepare: ({ page, t }) => page.getByLabel(new RegExp(`^${t('profile.stats.reports')}: [^–]`)).waitFor(),
   },
   {
     name: 'profile-end',
     path: '/profile',
     login: 'moderator',
+    position: HAZARD_FREE_POSITION,
     permissions: { camera: 'undetermined', notifications: 'denied' },
     async prepare({ page, t }) {
       await page.getByText(t('profile.moderationHint')).waitFor();
@@ -52,6 +57,7 @@ export const scenes = [
     name: 'display-name',
     path: '/settings/name',
     login: 'driver',
+    position: HAZARD_FREE_POSITION,
     async prepare({ page, t, pressControl }) {
       await page.getByLabel(t('displayName.label')).fill('D');
       await pressControl(t('displayName.save'));
@@ -61,24 +67,28 @@ export const scenes = [
     name: 'my-reports',
     path: '/settings/reports',
     login: 'driver',
+    position: HAZARD_FREE_POSITION,
     prepare: ({ page, t }) => page.getByText(t('myReports.status.active')).first().waitFor(),
   },
   {
     name: 'my-reports-empty',
     path: '/settings/reports',
     login: 'moderator',
+    position: HAZARD_FREE_POSITION,
     prepare: ({ page, t }) => page.getByText(t('myReports.emptyTitle')).waitFor(),
   },
   {
     name: 'export',
     path: '/settings/export',
     login: 'driver',
+    position: HAZARD_FREE_POSITION,
     prepare: ({ page, t }) => page.getByText(t('dataExport.intro')).waitFor(),
   },
   {
     name: 'export-ready',
     path: '/settings/export',
     login: 'driver',
+    position: HAZARD_FREE_POSITION,
     async prepare({ page, t, pressControl }) {
       await pressControl(t('dataExport.start'));
       await page.getByText(t('dataExport.ready')).waitFor();
@@ -88,6 +98,7 @@ export const scenes = [
     name: 'delete-account',
     path: '/settings/delete-account',
     login: 'driver',
+    position: HAZARD_FREE_POSITION,
     prepare: ({ page }) => page.getByRole('textbox').fill('DELETE'),
   },
   { name: 'privacy', path: '/settings/privacy' },
