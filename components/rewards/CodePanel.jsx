@@ -78,7 +78,7 @@ export function CodePanel({ redemption, status, nowMs }) {
         </View>
         <Text variant="caption" tone="secondary" align="center">
           <RedemptionStatusText redemption={redemption} status={status} align="center" />
-          {isReady && ` · ${t('redemption.opensOffline')}`}
+          {isReady && t('format.separator') + t('redemption.opensOffline')}
         </Text>
       </View>
     </OfferPanel>

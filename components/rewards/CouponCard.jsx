@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { useCoarsePosition } from '../../context/PositionContext.jsx';
-import { joinDetails } from '../../utils/joinDetails.js';
 import { sortBranchesByDistance } from '../../utils/rewardLists.js';
 import { PointsChip } from '../ui/PointsChip.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -13,7 +12,7 @@ const MIN_NOTE_WIDTH = 84;
 /** A coupon of the catalogue. `note` is text that replaces the stock, and `action` is its button. */
 export function CouponCard({ coupon, note, action, onPress }) {
   const { t } = useTranslation();
-  const { formatCalendarDate, formatDistance } = useFormat();
+  const { formatCalendarDate, formatDistance, joinDetails } = useFormat();
   const { fontScale } = useWindowDimensions();
   const [nearestBranch] = sortBranchesByDistance(coupon.branches, useCoarsePosition());
   const subtitle = joinDetails([

@@ -5,7 +5,6 @@ import { useAuth } from '../../context/AuthContext.jsx';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { useBlockingReason } from '../../hooks/useBlockingReason.js';
 import { POI_STYLES } from '../../utils/categoryStyles.js';
-import { joinDetails } from '../../utils/joinDetails.js';
 import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
@@ -20,7 +19,7 @@ import { RedeemSheet } from './RedeemSheet.jsx';
 
 function CouponFacts({ coupon: { cost, stock, perUserLimit, validUntil } }) {
   const { t } = useTranslation();
-  const { formatCalendarDate } = useFormat();
+  const { formatCalendarDate, joinDetails } = useFormat();
   const availability = [
     t('coupon.stock', { count: stock }),
     perUserLimit && t('coupon.perUserLimit', { perUserLimit }),

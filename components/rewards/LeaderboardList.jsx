@@ -6,6 +6,7 @@ import { useFormat } from '../../context/LanguageContext.jsx';
 import { LEADERBOARD_PERIODS } from '../../functions/src/domain/leaderboards.js';
 import { useLeaderboard } from '../../hooks/useLeaderboard.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings.js';
 import { Banner } from '../ui/Banner.jsx';
 import { Chip } from '../ui/Chip.jsx';
@@ -54,14 +55,8 @@ export function LeaderboardList({ header }) {
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const [period, setPeriod] = useState('weekly');
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { leaderboard, error, refresh } = useLeaderboard(period, nowMs);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await refresh();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(refresh);
 
   function renderEmptyState() {
     if (leaderboard)
@@ -74,8 +69,7 @@ export function LeaderboardList({ header }) {
       isTab
       items={leaderboard?.rows.map((row, index) => ({ ...row, id: String(index) })) ?? []}
       renderItem={(row) => <LeaderboardRow row={row} />}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
+      {...refreshProps}
       header={
         <>
           {header}

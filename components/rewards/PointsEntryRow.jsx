@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
 import { getLocalizedText } from '../../functions/src/domain/coupons.js';
 import { useRedemptions } from '../../hooks/useRedemptions.js';
-import { joinDetails } from '../../utils/joinDetails.js';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 import { POINTS_REASON_STYLES, PointsDelta } from './PointsDelta.jsx';
@@ -12,7 +11,7 @@ import { POINTS_REASON_STYLES, PointsDelta } from './PointsDelta.jsx';
 export function PointsEntryRow({ entry }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, joinDetails } = useFormat();
   const redemption = useRedemptions().redemptions.find(({ id }) => id === entry.refId);
   const { icon, tone } = POINTS_REASON_STYLES[entry.reason];
 

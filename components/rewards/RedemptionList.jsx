@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/LanguageContext.jsx';
 import { getRedemptionStatus } from '../../functions/src/domain/coupons.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useRedemptions } from '../../hooks/useRedemptions.js';
-import { joinDetails } from '../../utils/joinDetails.js';
 import { sortRedemptions } from '../../utils/rewardLists.js';
 import { List } from '../ui/List.jsx';
 import { RecordsState } from './RecordsState.jsx';
@@ -13,6 +13,7 @@ import { TicketCard } from './TicketCard.jsx';
 
 export function RedemptionList({ header, onBrowseCoupons }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormat();
   const { redemptions, status, retry } = useRedemptions();
   const nowMs = useNowMs();
 

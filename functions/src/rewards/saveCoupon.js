@@ -32,7 +32,7 @@ export const saveCoupon = defineCallable({
       const stock = coupon.stock + stockDelta - (editSnapshot.get('stockDelta') ?? 0);
       if (stock < 0) {
         const message = `stockDelta ${stockDelta} would change the stock from ${coupon.stock} to ${stock}`;
-        return createRefusal('failed-precondition', 'stock_below_zero', message, { stock: coupon.stock });
+        return createRefusal('failed-precondition', 'negative_stock', message, { stock: coupon.stock });
       }
 
       transaction.set(couponReference, { ...coupon, ...fields, stock, expiresAtMs });

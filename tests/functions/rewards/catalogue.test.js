@@ -52,7 +52,7 @@ describe('saveCoupon', () => {
     const coupon = await createTestCoupon({ stock: 3 });
 
     await expect(saveCoupon({ couponId: coupon.id, stockDelta: -4 })).rejects.toMatchObject({
-      reason: 'stock_below_zero',
+      reason: 'negative_stock',
       details: { stock: 3 },
     });
   });
