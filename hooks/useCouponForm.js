@@ -11,7 +11,7 @@ import { createBlankCoupon, createCouponFormValues } from '../utils/couponForm.j
 import { getErrorReason } from '../utils/errors.js';
 import { useErrorMessage } from './useErrorMessage.js';
 
-const FIELD_NAMES_BY_REASON = { stock_below_zero: 'stockDelta', valid_until_past: 'validUntil' };
+const FIELD_NAMES_BY_REASON = { negative_stock: 'stockDelta', valid_until_past: 'validUntil' };
 
 /** A new coupon starts from a stock of 0, so a blank stock field would publish it sold out. */
 const newCouponSchema = couponInputSchema.extend({

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ManagedCouponList } from '../../components/moderation/ManagedCouponList.jsx';
+import { ModeratorOnly } from '../../components/moderation/ModeratorOnly.jsx';
 import { ReportQueue } from '../../components/moderation/ReportQueue.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { Screen } from '../../components/ui/Screen.jsx';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.jsx';
 
-export default function ModerationScreen() {
+function ModerationSegments() {
   const { t } = useTranslation();
   const [segment, setSegment] = useState('reports');
   const segments = ['reports', 'coupons'].map((value) => ({ value, label: t(`moderation.segment.${value}`) }));
@@ -28,5 +29,13 @@ export default function ModerationScreen() {
       </View>
       {segment === 'reports' ? <ReportQueue /> : <ManagedCouponList />}
     </Screen>
+  );
+}
+
+export default function ModerationScreen() {
+  return (
+    <ModeratorOnly>
+      <ModerationSegments />
+    </ModeratorOnly>
   );
 }

@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CouponEditor } from '../../../components/moderation/CouponEditor.jsx';
+import { ModeratorOnly } from '../../../components/moderation/ModeratorOnly.jsx';
 import { QueryPlaceholder } from '../../../components/moderation/QueryPlaceholder.jsx';
 import { Screen } from '../../../components/ui/Screen.jsx';
 import { documentIdSchema } from '../../../functions/src/domain/commonSchemas.js';
 import { useLiveDocument } from '../../../hooks/useLiveQuery.js';
 
-export default function EditCouponScreen() {
+function CouponLoader() {
   const { t } = useTranslation();
   const { data: couponId } = documentIdSchema.safeParse(useLocalSearchParams().id);
   const { record: coupon, ...queryState } = useLiveDocument(couponId && `coupons/${couponId}`);
@@ -20,5 +21,13 @@ export default function EditCouponScreen() {
         emptyState={{ icon: 'tag-off', title: t('couponEditor.notFound') }}
       />
     </Screen>
+  );
+}
+
+export default function EditCouponScreen() {
+  return (
+    <ModeratorOnly>
+      <CouponLoader />
+    </ModeratorOnly>
   );
 }

@@ -1,5 +1,10 @@
 import { CouponEditor } from '../../../components/moderation/CouponEditor.jsx';
+import { ModeratorOnly } from '../../../components/moderation/ModeratorOnly.jsx';
 
 export default function NewCouponScreen() {
-  return <CouponEditor />;
+  return (
+    <ModeratorOnly>
+      <CouponEditor />
+    </ModeratorOnly>
+  );
 }

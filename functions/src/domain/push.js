@@ -11,6 +11,6 @@ export const pushTokenSchema = z.object({ token: z.string().regex(/^(android|ios
 export function describeAccountEvent({ type, category, address }, t) {
   return {
     title: t(`server.push.${type}`, { points: CONFIRM_POINTS }),
-    body: [t(`hazard.${category}`), address].filter(Boolean).join(' · '),
+    body: [t(`hazard.${category}`), address].filter(Boolean).join(t('format.separator')),
   };
 }

@@ -20,12 +20,11 @@ const submitStep = fc.record({
 const otherStep = fc.oneof(
   fc.record({ type: fc.constantFrom('resolve', 'remove', 'delete'), reportIndex: fc.nat() }),
   fc.record({ type: fc.constant('age'), dayCount: fc.constantFrom(1, 45, 90) }),
-  fc.record({ type: fc.constant('job'), jobName: fc.constantFrom('updateHeatmap', 'expireReports') }),
+  fc.record({ type: fc.constant('expire') }),
 );
-const stepSequence = fc.array(fc.oneof(submitStep, { arbitrary: otherStep, weight: 2 }), {
-  minLength: 15,
-  maxLength: 25,
-});
+// The job runs after each group of steps.
+const stepGroup = fc.array(fc.oneof(submitStep, { arbitrary: otherStep, weight: 2 }), { minLength: 1, maxLength: 4 });
+const stepGroups = fc.array(stepGroup, { minLength: 8, maxLength: 8 });
 
 async function changeReport({ type, reportIndex }, user) {
   const reports = (await listDocuments('reports')).filter((report) => type === 'delete' || !report.moderationAction);
@@ -35,19 +34,19 @@ async function changeReport({ type, reportIndex }, user) {
   else await callFunction(user, 'moderateReport', { reportId, action: type });
 }
 
-function applyStep(step, stepIndex, user) {
+function applyStep(step, stepId, user) {
   switch (step.type) {
     case 'submit':
       return submitTestReport(user, {
         ...step.coordinate,
-        reportId: `report-${stepIndex}`,
+        reportId: `report-${stepId}`,
         category: step.category,
         allowDuplicate: true,
       });
     case 'age':
       return backend.clock.advanceMs(step.dayCount * millisecondsInDay);
-    case 'job':
-      return backend.runJob(step.jobName);
+    case 'expire':
+      return backend.runJob('expireReports');
     default:
       return changeReport(step, user);
   }
@@ -86,14 +85,16 @@ async function deleteAllDocuments() {
 }
 
 it('matches a recount from reports after any sequence of submit, resolve, remove, delete and ageing', async () => {
-  const property = fc.asyncProperty(stepSequence, async (steps) => {
+  const property = fc.asyncProperty(stepGroups, async (groups) => {
     const user = await createTestUser({ role: 'moderator' });
     backend.clock.setNowMs(Date.UTC(2027, 0, 1));
-    for (const [stepIndex, step] of steps.entries()) await applyStep(step, stepIndex, user);
 
-    await backend.runJob('updateHeatmap');
+    for (const [groupIndex, steps] of groups.entries()) {
+      for (const [stepIndex, step] of steps.entries()) await applyStep(step, `${groupIndex}-${stepIndex}`, user);
+      await backend.runJob('updateHeatmap');
 
-    expect(await readTileTotals()).toEqual(await recountReports());
+      expect(await readTileTotals()).toEqual(await recountReports());
+    }
   });
 
   await fc.assert(property.beforeEach(deleteAllDocuments), { numRuns: 8, endOnFailure: true });

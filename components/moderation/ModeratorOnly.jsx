@@ -1,15 +1,14 @@
-import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { SignedInOnly } from '../../components/shell/SignedInOnly.jsx';
-import { Screen } from '../../components/ui/Screen.jsx';
-import { StateView } from '../../components/ui/StateView.jsx';
 import { useAuth } from '../../context/AuthContext.jsx';
+import { SignedInOnly } from '../shell/SignedInOnly.jsx';
+import { Screen } from '../ui/Screen.jsx';
+import { StateView } from '../ui/StateView.jsx';
 
-/** Shows the moderation routes only to a moderator, also when a link opens them or the role is revoked meanwhile. */
-export default function ModerationLayout() {
+/** Renders `children` only for a moderator, also when a link opens the route or the role is revoked meanwhile. */
+export function ModeratorOnly({ children }) {
   const { t } = useTranslation();
   const { isModerator } = useAuth();
-  if (isModerator) return <Stack screenOptions={{ headerShown: false }} />;
+  if (isModerator) return children;
 
   return (
     <SignedInOnly title={t('moderation.title')} icon="shield-lock" message={t('moderation.restrictedMessage')}>
