@@ -12,5 +12,5 @@ export function useAddress(coordinate) {
   const { data } = useSWRImmutable(request && ['reverseGeocode', request], (key) => backend.callFunction(...key), {
     shouldRetryOnError: false,
   });
-  return data?.address ?? null;
+  return data ?? null;
 }

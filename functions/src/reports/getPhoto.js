@@ -5,6 +5,7 @@ const photoPathSchema = z.templateLiteral([z.uuid(), '.jpg']);
 
 /** Serves a photo to anyone who has its unguessable URL. `private` keeps erased photos out of shared caches. */
 export const getPhoto = defineHttpEndpoint({
+  options: { memory: '512MiB', concurrency: 40 },
   async handler(request, response, { mediaStore }) {
     if (!['GET', 'HEAD'].includes(request.method)) {
       response.set('Allow', 'GET, HEAD').sendStatus(405);

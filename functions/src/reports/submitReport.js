@@ -3,7 +3,13 @@ import { readRateLimit } from '../core/rateLimit.js';
 import { createAccountMissingRefusal, createRefusal } from '../core/refusals.js';
 import { runTransaction } from '../core/runTransaction.js';
 import { REPORT_POINTS } from '../domain/points.js';
-import { getExpiresAtMs, isReportExpired, REPORT_RATE_LIMIT, submitReportSchema } from '../domain/reports.js';
+import {
+  getExpiresAtMs,
+  isReportExpired,
+  MAX_PHOTO_COUNT,
+  REPORT_RATE_LIMIT,
+  submitReportSchema,
+} from '../domain/reports.js';
 import { applyPoints } from '../rewards/applyPoints.js';
 import { createReportFields } from './createReportFields.js';
 import { getAuthorRefusal } from './getAuthorRefusal.js';
@@ -17,12 +23,14 @@ function createDailyLimitRefusal(retryAfterMs) {
   return createRefusal('resource-exhausted', 'daily_limit_reached', message, { retryAfterMs });
 }
 
-function readUploads(transaction, { firestore, uid, reportId, photoCount }) {
-  return Promise.all(
-    Array.from({ length: photoCount ?? 0 }, (_value, photoIndex) =>
+/** Returns a snapshot for each of `photoCount` photos, existing or not. Without `photoCount`, returns all that exist. */
+async function readUploads(transaction, { firestore, uid, reportId, photoCount }) {
+  const uploads = await Promise.all(
+    Array.from({ length: photoCount ?? MAX_PHOTO_COUNT }, (_value, photoIndex) =>
       transaction.get(getUploadReference(firestore, { userId: uid, reportId, photoIndex })),
     ),
   );
+  return photoCount ? uploads : uploads.filter((upload) => upload.exists);
 }
 
 async function createReport(transaction, { firestore, uid, input, nowMs }) {

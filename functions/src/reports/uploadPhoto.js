@@ -48,7 +48,8 @@ function recordUpload(upload, url, { firestore, clock }) {
     const refusal = await readUploadRefusal(transaction, upload, firestore);
     if (refusal) return refusal;
     const snapshot = await transaction.get(getUploadReference(firestore, upload));
-    const replacedUrls = snapshot.exists ? [snapshot.get('url')] : [];
+    // Firestore runs the transaction again when the response to its commit is lost, and then finds `url` itself.
+    const replacedUrls = snapshot.exists && snapshot.get('url') !== url ? [snapshot.get('url')] : [];
     queuePhotoRemovals(transaction, { firestore, photoUrls: replacedUrls });
     transaction.set(snapshot.ref, { ...upload, url, createdAt: Timestamp.fromMillis(clock.getNowMs()) });
     return replacedUrls;

@@ -104,14 +104,17 @@ describe('uploadPhoto', () => {
 });
 
 describe('submitReport', () => {
-  it('attaches the uploads in the order of their indexes', async () => {
-    const secondUrl = await uploadTestPhoto(user, { reportId, photoIndex: 1 });
-    const firstUrl = await uploadTestPhoto(user, { reportId, photoIndex: 0 });
+  it.each([2, undefined])(
+    'attaches the uploads in the order of their indexes for photoCount %s',
+    async (photoCount) => {
+      const secondUrl = await uploadTestPhoto(user, { reportId, photoIndex: 1 });
+      const firstUrl = await uploadTestPhoto(user, { reportId, photoIndex: 0 });
 
-    await callFunction(user, 'submitReport', createSubmission({ reportId, photoCount: 2 }));
+      await callFunction(user, 'submitReport', createSubmission({ reportId, photoCount }));
 
-    expect((await getDocument(`publicReports/${reportId}`)).photoUrls).toEqual([firstUrl, secondUrl]);
-  });
+      expect((await getDocument(`publicReports/${reportId}`)).photoUrls).toEqual([firstUrl, secondUrl]);
+    },
+  );
 
   it("does not attach another user's upload", async () => {
     await uploadTestPhoto(await createTestUser(), { reportId });
