@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../context/ConnectivityContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
+import { useAutoDismiss } from '../../hooks/useAutoDismiss.js';
 import { useReportVote } from '../../hooks/useReportVote.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
 import { Button } from '../ui/Button.jsx';
@@ -19,10 +19,7 @@ export function PassedHazardPrompt({ hazard }) {
   const isOnline = useIsOnline();
   const { color, icon } = HAZARD_STYLES[hazard.category];
 
-  useEffect(() => {
-    const timeoutId = setTimeout(dismissPassedHazard, PROMPT_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [dismissPassedHazard]);
+  useAutoDismiss(dismissPassedHazard, PROMPT_TIMEOUT_MS);
 
   function submitVote(kind) {
     castVote(kind);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { HAZARD_CATEGORIES } from '../../functions/src/domain/categories.js';
+import { useAutoDismiss } from '../../hooks/useAutoDismiss.js';
 import { useFileReport } from '../../hooks/useFileReport.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
 import { IconTile } from '../ui/IconTile.jsx';
@@ -10,11 +11,16 @@ import { SheetHeader } from '../ui/SheetHeader.jsx';
 import { Text } from '../ui/Text.jsx';
 import { Touchable } from '../ui/Touchable.jsx';
 
+/** The sheet covers the map, and a driver may have no hand free to close it. */
+const SHEET_TIMEOUT_MS = 30_000;
+
 /** Files a report at `coordinate` with one tap on its category. The tiles are sized for a phone in a car mount. */
 export function QuickReportSheet({ coordinate: { lat, lng }, onClose }) {
   const { t } = useTranslation();
   const { driveSession } = useServices();
   const fileReport = useFileReport();
+
+  useAutoDismiss(onClose, SHEET_TIMEOUT_MS);
 
   async function submitCategory(category) {
     onClose();

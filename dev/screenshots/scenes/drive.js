@@ -1,4 +1,4 @@
-// The seeded reports include an accident and a pothole on Citadel Avenue, 150 and 285 m north of the town centre.
+// Citadel Avenue has seeded reports between the town centre and this destination, 600 m to its north.
 const PLANNER_PATH = '/route-planner?lat=35.9054&lng=43.7997&name=Citadel Avenue';
 
 function createDriveScene({ startKey = 'routes.start', prepareDrive, ...sceneFields }) {
