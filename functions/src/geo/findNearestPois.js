@@ -6,7 +6,5 @@ export const findNearestPois = defineCallable({
   access: 'guest',
   schema: findNearestPoisSchema,
   options: GAZETTEER_FUNCTION_OPTIONS,
-  async handler({ input }, { geo, clock }) {
-    return { pois: await geo.findNearestPois({ ...input, nowMs: clock.getNowMs() }) };
-  },
+  handler: ({ input }, { geo, clock }) => geo.findNearestPois({ ...input, nowMs: clock.getNowMs() }),
 });

@@ -6,7 +6,5 @@ export const reverseGeocode = defineCallable({
   access: 'user',
   schema: reverseGeocodeSchema,
   options: GAZETTEER_FUNCTION_OPTIONS,
-  async handler({ input }, { geo }) {
-    return { address: await geo.reverseGeocode(input) };
-  },
+  handler: ({ input }, { geo }) => geo.reverseGeocode(input),
 });

@@ -6,7 +6,5 @@ export const searchAddress = defineCallable({
   access: 'guest',
   schema: searchAddressSchema,
   options: SEARCH_FUNCTION_OPTIONS,
-  async handler({ input }, { geo, clock }) {
-    return { results: await geo.searchAddress({ ...input, nowMs: clock.getNowMs() }) };
-  },
+  handler: ({ input }, { geo, clock }) => geo.searchAddress({ ...input, nowMs: clock.getNowMs() }),
 });
