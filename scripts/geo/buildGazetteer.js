@@ -2,6 +2,8 @@ import { mkdir } from 'node:fs/promises';
 import { createAddressIndex } from '../../functions/src/geo/addresses/addressIndex.js';
 import { groupByKey } from '../../functions/src/geo/collections.js';
 import { REGION_FORMAT_VERSION, writeRegionFile } from '../../functions/src/geo/regions/regionFiles.js';
+import { buildTermIndex } from '../../functions/src/geo/search/candidateIndex.js';
+import { createDocumentStore } from '../../functions/src/geo/search/searchDocuments.js';
 import { buildCoveragePoints } from './buildCoverage.js';
 import { buildAreas, buildLandmarks, buildPois, findCountryCodesByTimeZone } from './buildEntries.js';
 import { buildStreets } from './buildStreets.js';
@@ -47,12 +49,16 @@ export function buildGazetteer(osmFeatures) {
   const landmarks = buildLandmarks(listFeatures('landmark'));
   const addressIndex = createAddressIndex({ streets, areas });
 
-  return {
-    region: { formatVersion: REGION_FORMAT_VERSION, coveragePoints: buildCoveragePoints(listFeatures('road')) },
+  const entryFiles = {
     areas: areas.map((area) => addLocality(area, addressIndex)),
     streets: streets.map((street) => addLocality(street, addressIndex)),
     pois: pois.map((poi) => addAddress(poi, addressIndex)),
     landmarks: landmarks.map((landmark) => addAddress(landmark, addressIndex)),
+  };
+  return {
+    region: { formatVersion: REGION_FORMAT_VERSION, coveragePoints: buildCoveragePoints(listFeatures('road')) },
+    ...entryFiles,
+    termIndex: buildTermIndex(createDocumentStore(entryFiles)),
   };
 }
 

@@ -5,7 +5,6 @@ import { DEFAULT_LANGUAGE_CODE } from '../domain/languages.js';
 import { formatAddress } from './addresses/formatAddress.js';
 import { removeDuplicates, sortByValue } from './collections.js';
 import { createLazyLoader } from './regions/lazyLoader.js';
-import { openRegion } from './regions/openRegion.js';
 import { listRegionDirectories } from './regions/regionFiles.js';
 import { selectResults } from './search/rankMatches.js';
 
@@ -30,9 +29,10 @@ function mergePois(poiLists) {
  * `openIntervals`. The POI and route methods reject with the refusal `outside_coverage`.
  */
 export function createGeo({ dataDirectory }) {
-  const loadRegions = createLazyLoader(async () =>
-    Promise.all((await listRegionDirectories(dataDirectory)).map(openRegion)),
-  );
+  const loadRegions = createLazyLoader(async () => {
+    const { openRegion } = await import('./regions/openRegion.js');
+    return Promise.all((await listRegionDirectories(dataDirectory)).map(openRegion));
+  });
 
   async function findRegions(coordinates, marginM) {
     const regions = await loadRegions();

@@ -1,7 +1,7 @@
 import { createAddressIndex } from '../addresses/addressIndex.js';
 import { createPointIndex } from '../shapes.js';
 import { createLazyLoader } from './lazyLoader.js';
-import { readRegionFile, REGION_FORMAT_VERSION } from './regionFiles.js';
+import { readRegionFile, readRegionJson, REGION_FORMAT_VERSION } from './regionFiles.js';
 
 /** A region covers the surroundings of its roads, which the importer samples about once a kilometre. */
 const COVERAGE_RADIUS_M = 2000;
@@ -35,7 +35,13 @@ export async function openRegion(regionDirectory) {
     loadSearchIndex: createLazyLoader(async () => {
       const { createSearchIndex } = await import('../search/searchIndex.js');
       const landmarks = await readRegionFile(regionDirectory, 'landmarks');
-      return createSearchIndex({ ...(await loadAddressData()), landmarks, poiIndex: await loadPoiIndex() });
+      const termIndexJson = await readRegionJson(regionDirectory, 'termIndex');
+      return createSearchIndex({
+        ...(await loadAddressData()),
+        landmarks,
+        termIndexJson,
+        poiIndex: await loadPoiIndex(),
+      });
     }),
     loadRouter: createLazyLoader(async () => {
       const { createRouter } = await import('../routing/createRouter.js');

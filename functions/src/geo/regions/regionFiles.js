@@ -9,9 +9,13 @@ function getRegionFilePath(regionDirectory, fileName) {
   return path.join(regionDirectory, `${fileName}.json`);
 }
 
-/** @param {'region' | 'areas' | 'streets' | 'pois' | 'landmarks'} fileName */
+/** @param {'region' | 'areas' | 'streets' | 'pois' | 'landmarks' | 'termIndex'} fileName */
+export function readRegionJson(regionDirectory, fileName) {
+  return readFile(getRegionFilePath(regionDirectory, fileName), 'utf8');
+}
+
 export async function readRegionFile(regionDirectory, fileName) {
-  return JSON.parse(await readFile(getRegionFilePath(regionDirectory, fileName), 'utf8'));
+  return JSON.parse(await readRegionJson(regionDirectory, fileName));
 }
 
 export function writeRegionFile(regionDirectory, fileName, content) {

@@ -1,3 +1,4 @@
+import { groupByKey } from '../collections.js';
 import { isArabicScript } from '../names.js';
 import { removeArticle, tokenize } from './tokenize.js';
 
@@ -28,11 +29,16 @@ function listAreaNames(area) {
 }
 
 /**
- * Returns one `{ kind, entry, names, localityWords }` for each gazetteer entry. `localityWords` are the words that a
- * query may add to say where the entry is: its areas, postcode and city.
+ * Provides one document `{ kind, entry, names, localityWords }` for each gazetteer entry. `localityWords` are the words
+ * that a query may add to say where the entry is: its areas, postcode and city. Tokenising a whole city takes over a
+ * second, so each document is created on first use.
  */
-export function createSearchDocuments({ areas, streets, pois, landmarks }) {
+export function createDocumentStore({ areas, streets, pois, landmarks }) {
   const areaNamesById = new Map(areas.map((area) => [area.id, Object.values(area.names)]));
+  const records = Object.entries({ area: areas, street: streets, poi: pois, landmark: landmarks }).flatMap(
+    ([kind, entries]) => entries.map((entry) => ({ kind, entry })),
+  );
+  const documentsById = new Map();
   // Neighbouring entries have the same locality, and share one array.
   const localityWordsByKey = new Map();
 
@@ -44,12 +50,23 @@ export function createSearchDocuments({ areas, streets, pois, landmarks }) {
     return localityWordsByKey.get(key);
   }
 
-  return Object.entries({ area: areas, street: streets, poi: pois, landmark: landmarks }).flatMap(([kind, entries]) =>
-    entries.map((entry) => ({
-      kind,
-      entry,
-      names: kind === 'area' ? listAreaNames(entry) : listNames(entry),
-      localityWords: getLocalityWords(entry),
-    })),
-  );
+  function createDocument({ kind, entry }) {
+    const names = kind === 'area' ? listAreaNames(entry) : listNames(entry);
+    return { kind, entry, names, localityWords: getLocalityWords(entry) };
+  }
+
+  function getDocument(id) {
+    if (!documentsById.has(id)) documentsById.set(id, createDocument(records[id]));
+    return documentsById.get(id);
+  }
+
+  const ids = [...records.keys()];
+  const poiIds = ids.filter((id) => records[id].kind === 'poi');
+  const poiIdsByCategory = groupByKey(poiIds, (id) => records[id].entry.category);
+  return {
+    ids,
+    getDocument,
+    getEntry: (id) => records[id].entry,
+    listPoiDocuments: (category) => (poiIdsByCategory.get(category) ?? []).map(getDocument),
+  };
 }

@@ -1,23 +1,21 @@
 import { MAX_SEARCH_RESULT_COUNT } from '../../domain/geoSchemas.js';
 import { formatAddress } from '../addresses/formatAddress.js';
-import { groupByKey, sortByValue } from '../collections.js';
+import { sortByValue } from '../collections.js';
 import { selectName } from '../names.js';
-import { createCandidateIndex } from './candidateIndex.js';
+import { loadCandidateIndex } from './candidateIndex.js';
 import { listCategoryReadings } from './categoryPhrases.js';
 import { matchAddress, matchCategory, matchName } from './matchDocuments.js';
 import { parseQuery } from './parseQuery.js';
 import { getRankingCost } from './rankMatches.js';
-import { createSearchDocuments } from './searchDocuments.js';
+import { createDocumentStore } from './searchDocuments.js';
 
 /** More than one page, because `selectResults` removes duplicates afterwards. */
 const MAX_MATCH_COUNT = 4 * MAX_SEARCH_RESULT_COUNT;
 
 /** Creates one region's search: it parses the query, retrieves candidates, and ranks them by cost. */
-export function createSearchIndex({ areas, streets, landmarks, poiIndex }) {
-  const documents = createSearchDocuments({ areas, streets, landmarks, pois: poiIndex.pois });
-  const candidateIndex = createCandidateIndex(documents);
-  const poiDocuments = documents.filter(({ kind }) => kind === 'poi');
-  const poiDocumentsByCategory = groupByKey(poiDocuments, ({ entry }) => entry.category);
+export function createSearchIndex({ areas, streets, landmarks, poiIndex, termIndexJson }) {
+  const documentStore = createDocumentStore({ areas, streets, landmarks, pois: poiIndex.pois });
+  const candidateIndex = loadCandidateIndex(termIndexJson, documentStore);
 
   function findMatches({ words, addressReadings }, biasCoordinate) {
     if (words.length === 0) return [];
@@ -27,7 +25,7 @@ export function createSearchIndex({ areas, streets, landmarks, poiIndex }) {
       ...candidates.map((document) => matchName(document, words)),
       ...addressReadings.flatMap((reading) => streetCandidates.map((document) => matchAddress(document, reading))),
       ...listCategoryReadings(words).flatMap((reading) =>
-        (poiDocumentsByCategory.get(reading.category) ?? []).map((document) => matchCategory(document, reading)),
+        documentStore.listPoiDocuments(reading.category).map((document) => matchCategory(document, reading)),
       ),
     ];
     return matches.filter(({ cost }) => cost < Infinity);

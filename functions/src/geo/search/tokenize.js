@@ -27,7 +27,10 @@ const STREET_ABBREVIATION = /str(?!\p{L})/gu;
 const JOINED_ABD = /(?<!\p{L})عبد(?=ال)/gu;
 const ARABIC_ARTICLE = /^(?:ال|لل)(?=..)/;
 
-/** Splits a name or query into words of letters or of digits. Spelling variants of a word give the same result. */
+/**
+ * Splits a name or query into words of letters or of digits. Spelling variants of a word give the same result.
+ * Regions store these words, so a change here needs a new `REGION_FORMAT_VERSION`.
+ */
 export function tokenize(text) {
   const normalizedText = normalizeDigits(text.normalize('NFKD').toLowerCase())
     .replace(IGNORED_CHARACTERS, '')
