@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { createFunctions } from '../../functions/src/createFunctions.js';
 import { REPORT_POINTS } from '../../functions/src/domain/points.js';
 import { createGeo } from '../../functions/src/geo/createGeo.js';
+import { applyPoints } from '../../functions/src/rewards/applyPoints.js';
 import { SAMPLE_REGIONS_DIRECTORY } from '../paths.js';
 import { SAMPLE_TOWN_CENTER } from '../sampleRegion/center.js';
-import { getGridCoordinate } from '../sampleRegion/source/grid.js';
 import { SAMPLE_COUPONS } from './sampleCoupons.js';
 
 const DRIVER_BALANCE = 240;
@@ -33,23 +32,17 @@ async function createCoupons({ moderatorUid, callAsUser }) {
   }
 }
 
-/** Raises the driver's balance to at least `minPoints` with past accidents, which expire and so stay off the map. */
-async function earnDriverPoints(minPoints, { driverUid, dependencies, callAsUser }) {
-  const driverSnapshot = await dependencies.firestore.doc(`users/${driverUid}`).get();
-  const reportCount = Math.ceil((minPoints - driverSnapshot.get('points')) / REPORT_POINTS);
-  for (let index = 0; index < reportCount; index += 1) {
-    const coordinate = getGridCoordinate([-2 * (index % 5), -2 * Math.floor(index / 5)]);
-    const submission = {
-      reportId: `seed-accident-${index}`,
-      category: 'accident',
-      ...coordinate,
-      allowDuplicate: true,
-    };
-    await callAsUser(driverUid, 'submitReport', submission, { ageMs: (10 + 3 * index) * millisecondsInDay });
+/** Raises the driver's balance to at least `minPoints`, with ledger entries for reports older than the seeded ones. */
+async function earnDriverPoints(minPoints, { driverUid, dependencies: { firestore } }) {
+  const driverReference = firestore.doc(`users/${driverUid}`);
+  const entryCount = Math.ceil((minPoints - (await driverReference.get()).get('points')) / REPORT_POINTS);
+  for (let index = 0; index < entryCount; index += 1) {
+    const nowMs = Date.now() - (40 + 3 * index) * millisecondsInDay;
+    const change = { delta: REPORT_POINTS, reason: 'report', refId: `seed-past-report-${index}`, nowMs };
+    await firestore.runTransaction(async (transaction) =>
+      applyPoints(transaction, { ...change, userSnapshot: await transaction.get(driverReference) }),
+    );
   }
-  const functions = createFunctions(() => dependencies);
-  await functions.expireReports.run();
-  await functions.updateHeatmap.run();
 }
 
 function redeemAsDriver({ couponId, cost }, { redemptionId, ageMs }, { driverUid, callAsUser }) {
