@@ -1,11 +1,11 @@
-import { collection, orderBy, query, where } from 'firebase/firestore';
 import { createRecordStore } from './recordStore.js';
+import { createCouponsQuery, createRedemptionsQuery } from './rewardsQueries.js';
 import { getUserKey, readJson, writeJson } from './storage.js';
 
 export function createCouponStore({ backend }, uid) {
   const storageKey = getUserKey(uid, 'coupons');
   return createRecordStore({
-    recordsQuery: query(collection(backend.firestore, 'coupons'), where('active', '==', true)),
+    recordsQuery: createCouponsQuery(backend.firestore),
     readRecords: () => readJson(storageKey),
     writeRecords: (coupons) => writeJson(storageKey, coupons),
   });
@@ -32,7 +32,5 @@ export function createRedemptionStore({ backend, secureStorage }, uid) {
     ]);
   }
 
-  const constraints = [where('userId', '==', uid), orderBy('createdAt', 'desc')];
-  const recordsQuery = query(collection(backend.firestore, 'redemptions'), ...constraints);
-  return createRecordStore({ recordsQuery, readRecords, writeRecords });
+  return createRecordStore({ recordsQuery: createRedemptionsQuery(backend.firestore, uid), readRecords, writeRecords });
 }
