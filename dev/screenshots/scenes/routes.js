@@ -1,5 +1,5 @@
 const TRIP_PATH = '/route-planner?lat=35.904059&lng=43.807663&name=Shifa%20Hospital';
-const TRIP_SCENE = { path: TRIP_PATH, login: 'driver', position: { lat: 35.8995, lng: 43.7885 } };
+const TRIP_SCENE = { path: TRIP_PATH, login: 'driver', position: { lat: 35.8925, lng: 43.7905 } };
 
 function waitForText(key) {
   return ({ page, t }) => page.getByText(t(key)).first().waitFor();
