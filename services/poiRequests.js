@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { MAX_POI_COUNT } from '../functions/src/domain/geoSchemas.js';
 import { getErrorReason } from '../utils/errors.js';
 
 const TILE_LIFETIME_MS = millisecondsInDay / 2;
@@ -8,13 +9,17 @@ function addFetchTime(pois, fetchedAtMs) {
   return pois.map((poi) => ({ ...poi, fetchedAtMs }));
 }
 
+function convertPois(pois) {
+  return { pois, isTruncated: pois.length === MAX_POI_COUNT };
+}
+
 function convertCoverageRefusal(error) {
   if (getErrorReason(error) !== 'outside_coverage') throw error;
   return { pois: [], isOutsideCoverage: true };
 }
 
 export async function searchLocations(backend, request) {
-  const { results } = await backend.callFunction('searchAddress', request);
+  const results = await backend.callFunction('searchAddress', request);
   return addFetchTime(results, Date.now());
 }
 
@@ -23,7 +28,7 @@ export function createPoiRequests(backend, cache) {
   const pendingTileRequests = new Map();
 
   async function fetchEntry(key, functionName, request) {
-    const response = await backend.callFunction(functionName, request).catch(convertCoverageRefusal);
+    const response = await backend.callFunction(functionName, request).then(convertPois, convertCoverageRefusal);
     const fetchedAtMs = Date.now();
     const entry = {
       ...response,

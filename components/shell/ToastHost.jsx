@@ -1,8 +1,12 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useDriveState } from '../../hooks/useDriveState.js';
 import { FLOATING_SHADOW } from '../../utils/theme.js';
 import { Row } from '../ui/Row.jsx';
+
+/** A toast never covers Drive mode's warning. */
+const NEXT_HAZARD_CARD_HEIGHT = 180;
 
 const TONES = {
   info: { defaultIcon: 'information', iconTone: 'accentText' },
@@ -35,10 +39,13 @@ function ToastBanner({ title, message, tone, icon, onPress }) {
   );
 }
 
-const TOAST_CONFIG = { banner: ({ props }) => <ToastBanner {...props} /> };
+const TOAST_CONFIG = { banner: ({ props }) => props.title && <ToastBanner {...props} /> };
 
 /** Renders the toasts of `showToast`. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  const isDriving = useDriveState(({ drive }) => drive !== null);
+  return (
+    <Toast config={TOAST_CONFIG} type="banner" topOffset={insets.top + 8 + (isDriving ? NEXT_HAZARD_CARD_HEIGHT : 0)} />
+  );
 }

@@ -1,3 +1,4 @@
+import './silenceDebugLogs.js';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';

@@ -1,5 +1,6 @@
 import './preview.css';
 import { signInWithCustomToken } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 import { use } from 'react';
 import { View } from 'react-native';
 import { AppRoot } from '../../AppRoot.jsx';
@@ -19,6 +20,8 @@ async function applySceneSettings() {
   if (customToken) await signInWithCustomToken(services.backend.auth, customToken);
 }
 
+// The Firestore emulator keeps serving the listeners of a page that just closes, which slows every later write.
+window.addEventListener('pagehide', () => terminate(services.backend.firestore));
 document.documentElement.dir = getStoredDirection();
 simulateFontScale(Number(localStorage.getItem('preview/fontScale') ?? 1));
 const sceneSettingsPromise = applySceneSettings();

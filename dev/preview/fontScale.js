@@ -1,7 +1,10 @@
+import { Dimensions } from 'react-native';
+
 /** Returns the `maxFontSizeMultiplier` prop of the Text or TextInput that rendered `element`; it is not in the DOM. */
 function getMaxFontScale(element) {
   let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
   while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+  Dimensions.get('window').fontScale = fontScale;
   return fiber?.memoizedProps.maxFontSizeMultiplier ?? 1;
 }
 

@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../seed/logins.js';
 
 const LOAD_TIMEOUT_MS = 240_000;
 const ANIMATION_DURATION_MS = 900;
+const DISCONNECT_DURATION_MS = 400;
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 
 async function createStorageEntries(scene, variant, auth) {
@@ -54,6 +55,8 @@ export async function captureScene({ browser, scene, variant, dependencies }) {
     errors.push(error);
   }
   const image = await page.screenshot();
+  await page.evaluate(() => window.dispatchEvent(new Event('pagehide')));
+  await page.waitForTimeout(DISCONNECT_DURATION_MS);
   await context.close();
   return { image, errors };
 }

@@ -29,7 +29,7 @@ it('keeps the newer results when an earlier response arrives late', async () => 
   const resolversByQuery = {};
   const sendRequest = ({ query }) => new Promise((resolve) => (resolversByQuery[query] = resolve));
   const respondTo = (name) =>
-    act(async () => resolversByQuery[name]({ results: [{ id: name, kind: 'street', name, lat: 0, lng: 0 }] }));
+    act(async () => resolversByQuery[name]([{ id: name, kind: 'street', name, lat: 0, lng: 0 }]));
   await renderApp({ path: '/search', prepareServices: interceptFunction('searchAddress', sendRequest) });
   for (const query of ['Earlier', 'Newer']) {
     typeQuery(query);

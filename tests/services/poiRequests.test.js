@@ -6,7 +6,7 @@ import { getPoiTileAt } from '../../utils/poiTiles.js';
 const tile = getPoiTileAt({ lat: 33.3, lng: 44.4 });
 
 function createRequests(pois = [{ id: 'node/1' }]) {
-  const callFunction = jest.fn(async () => ({ pois }));
+  const callFunction = jest.fn(async () => pois);
   return { callFunction, ...createPoiRequests({ callFunction }, createPoiCache()) };
 }
 

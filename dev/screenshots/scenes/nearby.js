@@ -33,7 +33,7 @@ export const scenes = [
     async prepare({ page, t, pressControl }) {
       await pressControl(t('poi.tyres'));
       await waitForResults({ page, t });
-      await pressControl(new RegExp(Object.values(t('hours.status', { returnObjects: true })).join('|')));
+      await pressControl(t('hours.status.open_all_day'));
       await page.getByText(t('nearby.reportHere')).waitFor();
     },
   },

@@ -1,40 +1,22 @@
 // This directory runs in the Jest worker's own Node context, outside the test sandbox: the server loads once per
 // worker, untransformed, and without React Native's globals.
+import '../../../dev/functions/silenceDebugLogs.js';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, PORTS } from '../../../dev/emulators/addresses.js';
 import { createDevDependencies } from '../../../dev/functions/createDevDependencies.js';
 import { fetchMails } from '../../../dev/mailInbox.js';
-import { PROJECT_DIRECTORY } from '../../../dev/paths.js';
 import { createFunctions } from '../../../functions/src/createFunctions.js';
 import { FUNCTIONS_REGION, getDeployedFunctionName } from '../../../functions/src/domain/deployment.js';
+import { assertQueriesIndexed } from './assertQueriesIndexed.js';
+import { clearFirestore, loadRules } from './firestoreEmulator.js';
 import { createRecordingLogger, createTestClock } from './testDependencies.js';
-
-const FIRESTORE_PROJECTS_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects`;
 
 // The Auth emulator serves every client from its default project, so all tests share it and use unique addresses.
 initializeApp({ projectId: EMULATOR_PROJECT_ID });
-
-async function requestFirestoreEmulator(resource, request) {
-  const response = await fetch(`${FIRESTORE_PROJECTS_URL}/${resource}`, request);
-  if (!response.ok)
-    throw new Error(`${request.method} ${resource} returned ${response.status}: ${await response.text()}`);
-}
-
-function clearFirestore(projectId) {
-  return requestFirestoreEmulator(`${projectId}/databases/(default)/documents`, { method: 'DELETE' });
-}
-
-async function loadRules(projectId) {
-  const content = await readFile(path.join(PROJECT_DIRECTORY, 'firestore.rules'), 'utf8');
-  const body = JSON.stringify({ rules: { files: [{ content }] } });
-  await requestFirestoreEmulator(`${projectId}:securityRules`, { method: 'PUT', body });
-}
 
 function createBackend({ projectId, functionsPort }) {
   const adminApp = initializeApp({ projectId }, randomBytes(8).toString('hex'));
@@ -56,7 +38,11 @@ function createBackend({ projectId, functionsPort }) {
     runTransaction: (callback) => firestore.runTransaction(async (transaction) => callback(transaction)),
     runJob: (name) => functions[name].run(),
     runTrigger: (name, params) => functions[name].run({ params }),
-    stop: () => deleteApp(adminApp),
+    loadRules: () => loadRules(projectId),
+    async stop() {
+      await deleteApp(adminApp);
+      await assertQueriesIndexed(projectId);
+    },
   };
 }
 
@@ -78,7 +64,6 @@ export async function startIsolatedBackend() {
     ...backend,
     sentMails,
     getMails: async () => sentMails,
-    loadRules: () => loadRules(projectId),
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();
@@ -93,6 +78,5 @@ export async function startEmulatorBackend() {
   return {
     ...createBackend({ projectId: EMULATOR_PROJECT_ID, functionsPort: PORTS.functions }),
     getMails: fetchMails,
-    loadRules: () => loadRules(EMULATOR_PROJECT_ID),
   };
 }

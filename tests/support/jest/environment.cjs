@@ -5,8 +5,6 @@ const { TestEnvironment } = require('jest-environment-node');
 // Callables accept the Auth emulator's unsigned ID tokens without a revocation check, as in the Functions emulator.
 process.env.FIREBASE_DEBUG_MODE = 'true';
 process.env.FIREBASE_DEBUG_FEATURES = JSON.stringify({ skipTokenVerification: true });
-// firebase-functions logs one debug line for each callable request.
-console.debug = () => {};
 
 /** Gives tests `testHost`, their access to the Jest worker's own Node context. */
 module.exports = class HostEnvironment extends TestEnvironment {
