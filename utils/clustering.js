@@ -76,5 +76,7 @@ export function getTapSelection(tappedItems, { reports, pois }) {
     pois: pois.filter(isOverlapping),
   };
   if (list.reports.length + list.pois.length > 1) return list;
-  return list.pois.length > 0 ? { type: 'poi', poi: list.pois[0] } : { type: 'report', reportId: list.reports[0].id };
+  if (list.pois.length === 1) return { type: 'poi', poi: list.pois[0] };
+  // A marker outlasts its item by a moment, so a tap can find nothing.
+  return list.reports.length === 1 ? { type: 'report', reportId: list.reports[0].id } : null;
 }

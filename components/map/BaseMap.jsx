@@ -33,6 +33,8 @@ export function BaseMap({
   const [isMapReady, setIsMapReady] = useState(false);
   const mapViewRef = useMapCamera(ref, isMapReady && hasSize);
   const mapPadding = { ...NO_PADDING, ...padding };
+  // A right-to-left layout can displace the native map's markers.
+  const surfaceStyle = { direction: 'ltr', backgroundColor: MAP_COLORS[colorScheme].land };
 
   function handleLayout({ nativeEvent: { layout } }) {
     if (layout.width === 0 || layout.height === 0) return;
@@ -50,7 +52,7 @@ export function BaseMap({
   }
 
   return (
-    <View style={[styles.container, !isInteractive && styles.inert, { backgroundColor: MAP_COLORS[colorScheme].land }]}>
+    <View style={[styles.container, !isInteractive && styles.inert, surfaceStyle]}>
       <MapView
         provider="google"
         accessibilityLabel={t('map.label')}

@@ -1,7 +1,11 @@
 import { Fragment } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useMapState } from '../../context/MapContext.jsx';
 import { createClusterIndex } from '../../utils/clustering.js';
 import { MAX_ZOOM } from '../../utils/viewport.js';
+
+/** Android's map can crash when markers are removed in rapid succession. */
+const UPDATE_INTERVAL_MS = 150;
 
 function VisibleMarkers({ clusterIndex, renderMarker, onZoomTo, onSelect }) {
   const viewport = useMapState((state) => state.viewport);
@@ -24,5 +28,6 @@ function VisibleMarkers({ clusterIndex, renderMarker, onZoomTo, onSelect }) {
  * The viewport is read one component down, so that a pan does not rebuild the index.
  */
 export function ClusterLayer({ items, layer, ...markerProps }) {
-  return <VisibleMarkers clusterIndex={createClusterIndex(items, layer)} {...markerProps} />;
+  const [debouncedItems] = useDebounce(items, UPDATE_INTERVAL_MS, { leading: true, maxWait: UPDATE_INTERVAL_MS });
+  return <VisibleMarkers clusterIndex={createClusterIndex(debouncedItems, layer)} {...markerProps} />;
 }

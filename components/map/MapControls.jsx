@@ -49,7 +49,7 @@ export function MapControls({ hazardLayer, poiLayer, isHidden, onRecenter }) {
           />
         </View>
         <View pointerEvents="none" className="items-center justify-center" style={{ height: ATTRIBUTION_HEIGHT }}>
-          {poiLayer.pois.length > 0 && (
+          {poiLayer.pois.length > 0 && !isHeatmapVisible && (
             <Text
               variant="caption"
               tone="secondary"

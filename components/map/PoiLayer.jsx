@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { MARKER_IMAGES } from '../../assets/markers/index.js';
-import { getClusterBucket } from '../../utils/clusterBuckets.js';
 import { CLUSTER_LAYERS } from '../../utils/clustering.js';
 import { ClusterLayer } from './ClusterLayer.jsx';
+import { CountMarker } from './CountMarker.jsx';
 import { ImageMarker, MARKER_Z_INDEX } from './ImageMarker.jsx';
 import { PinMarker } from './PinMarker.jsx';
 
@@ -24,19 +24,9 @@ export function PoiMarker({ poi, isSelected = false, onPress }) {
 
 /** The markers and clusters of `pois`. The POI of `selectedId` has its own marker. */
 export function PoiLayer({ pois, selectedId, onZoomTo, onSelect }) {
-  const { t } = useTranslation();
-
   function renderMarker(marker, onPress) {
-    if (!marker.isCluster) return marker.id === selectedId ? null : <PoiMarker poi={marker.item} onPress={onPress} />;
-    return (
-      <ImageMarker
-        image={MARKER_IMAGES.poiCluster[getClusterBucket(marker.count).minCount]}
-        coordinate={marker}
-        zIndex={MARKER_Z_INDEX.poi}
-        label={t('map.poiCount', { count: marker.count })}
-        onPress={onPress}
-      />
-    );
+    if (marker.isCluster) return <CountMarker type="poi" cluster={marker} onPress={onPress} />;
+    return marker.id === selectedId ? null : <PoiMarker poi={marker.item} onPress={onPress} />;
   }
   return (
     <ClusterLayer

@@ -4,31 +4,18 @@ import { MARKER_IMAGES } from '../../assets/markers/index.js';
 import { useMapStore } from '../../context/MapContext.jsx';
 import { useOutboxItems } from '../../context/OutboxContext.jsx';
 import { MIN_PIN_ZOOM } from '../../hooks/useHazardLayer.js';
-import { getClusterBucket } from '../../utils/clusterBuckets.js';
 import { CLUSTER_LAYERS } from '../../utils/clustering.js';
 import { ClusterLayer } from './ClusterLayer.jsx';
+import { CountMarker } from './CountMarker.jsx';
 import { HazardMarker } from './HazardMarker.jsx';
 import { ImageMarker, MARKER_Z_INDEX } from './ImageMarker.jsx';
 
 const AREA_ZOOM_STEP = 3;
 
-function ReportCountMarker({ marker, onPress }) {
-  const { t } = useTranslation();
-  return (
-    <ImageMarker
-      image={MARKER_IMAGES.hazardCluster[getClusterBucket(marker.count).minCount]}
-      coordinate={marker}
-      zIndex={MARKER_Z_INDEX.hazard}
-      label={t('map.reportCount', { count: marker.count })}
-      onPress={onPress}
-    />
-  );
-}
-
 /** The pins and clusters of `reports`. The report of `selectedId` has its own marker. */
 export function ReportLayer({ reports, selectedId, onZoomTo, onSelect }) {
   function renderMarker(marker, onPress) {
-    if (marker.isCluster) return <ReportCountMarker marker={marker} onPress={onPress} />;
+    if (marker.isCluster) return <CountMarker type="report" cluster={marker} onPress={onPress} />;
     if (marker.id === selectedId) return null;
     return <HazardMarker category={marker.item.category} coordinate={marker.item} onPress={onPress} />;
   }
@@ -51,7 +38,7 @@ export function AreaCountLayer({ cells, onZoomTo }) {
     onZoomTo(marker, Math.min(mapStore.getState().viewport.zoom + AREA_ZOOM_STEP, MIN_PIN_ZOOM + 1));
   }
 
-  const renderMarker = (marker) => <ReportCountMarker marker={marker} onPress={() => zoomToArea(marker)} />;
+  const renderMarker = (marker) => <CountMarker type="report" cluster={marker} onPress={() => zoomToArea(marker)} />;
   return <ClusterLayer items={cells} layer={CLUSTER_LAYERS.areaCounts} renderMarker={renderMarker} />;
 }
 

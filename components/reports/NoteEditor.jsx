@@ -42,8 +42,6 @@ export function NoteEditor({ report }) {
         onChangeText={form.setValue}
         error={form.error}
         hint={t('report.note.hint')}
-        textAlignVertical="top"
-        style={{ minHeight: 140 }}
       />
     </Screen>
   );

@@ -3,7 +3,9 @@ import { locationMock } from 'expo-location';
 import { disableNetwork } from 'firebase/firestore';
 import ngeohash from 'ngeohash';
 import { markerRenderSpy } from 'react-native-maps';
+import { MARKER_IMAGES } from '../../assets/markers/index.js';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
+import { HAZARD_CATEGORIES, POI_CATEGORIES } from '../../functions/src/domain/categories.js';
 import { offsetCoordinate } from '../../functions/src/domain/geometry.js';
 import { REPORTS_STORAGE_KEY, VIEWPORT_STORAGE_KEY } from '../../services/mapStore.js';
 import * as reportQueries from '../../services/reportQueries.js';
@@ -43,6 +45,11 @@ function waitForCamera(expectedFields) {
 }
 
 describe('pins', () => {
+  it('has a generated image for every hazard and POI category', () => {
+    expect(Object.keys(MARKER_IMAGES.hazard)).toEqual(HAZARD_CATEGORIES);
+    expect(Object.keys(MARKER_IMAGES.poi)).toEqual([...POI_CATEGORIES, 'partner']);
+  });
+
   it('adds a report that is filed while the map is open', async () => {
     await createTestReport();
     await renderApp();

@@ -91,6 +91,10 @@ describe('getTapSelection', () => {
     });
   });
 
+  it('selects nothing when the tapped report has just ended', () => {
+    expect(getTapSelection([report], { reports: [], pois: [distantPoi] })).toBeNull();
+  });
+
   it('lists a POI that the tapped report covers', () => {
     const coveredPoi = createItem('covered', { northM: 3 });
 

@@ -67,7 +67,10 @@ function createPalette({ colors, startPoints }) {
   return context.getImageData(0, 0, 256, 1).data;
 }
 
-export function Heatmap({ points, radius, gradient, opacity }) {
+export function Heatmap({ points, radius: tileRadiusPx, gradient, opacity }) {
+  // Google's heat map tiles have 2 pixels per point.
+  const radius = tileRadiusPx / 2;
+
   function drawHeat(context, { toScreen, width, height }) {
     const maxWeight = Math.max(...points.map((point) => point.weight));
     for (const point of points) {

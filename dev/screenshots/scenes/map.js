@@ -20,7 +20,8 @@ function createSheetWaiter(key) {
 }
 
 async function zoomOut(page, zoomDelta) {
-  await page.mouse.move(160, 420);
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, 300 * zoomDelta);
   await page.waitForTimeout(1000);
   await page.getByRole('progressbar').waitFor({ state: 'detached' });
@@ -41,7 +42,7 @@ export const scenes = [
     name: 'map-zoomed-out-without-location',
     path: '/',
     permissions: { location: 'denied' },
-    storage: { 'map.viewport': estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 12.2 }) },
+    storage: { 'map.viewport': estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 12.8 }) },
     prepare: ({ page }) => page.getByTestId('map-view').getByRole('button').first().waitFor(),
   },
   {
