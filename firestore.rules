@@ -28,6 +28,10 @@ service cloud.firestore {
           && displayName == displayName.trim();
       }
 
+      function isValidAlertRadius(radiusM) {
+        return radiusM is int && radiusM >= 100 && radiusM <= 2000;
+      }
+
       function areValidAlertCategories(categories) {
         return categories is list
           && categories.size() == categories.toSet().size()
@@ -37,23 +41,21 @@ service cloud.firestore {
       }
 
       // Any ISO 639 code is a valid language, so a new language needs no change here. Readers fall back to English.
-      function hasValidSettings(user) {
-        return isValidDisplayName(user.displayName)
-          && user.language is string && user.language.matches('[a-z]{2,3}')
-          && user.alertRadiusM is int && user.alertRadiusM >= 100 && user.alertRadiusM <= 2000
-          && user.audioAlerts is bool
-          && areValidAlertCategories(user.alertCategories)
-          && user.isLeaderboardAnonymous is bool;
-      }
-
-      function changesOnlySettings() {
-        return request.resource.data.diff(resource.data).affectedKeys().hasOnly([
-          'displayName', 'language', 'alertRadiusM', 'audioAlerts', 'alertCategories', 'isLeaderboardAnonymous'
-        ]);
+      function areValidSettings(user, changedFields) {
+        return changedFields.hasOnly([
+            'displayName', 'language', 'alertRadiusM', 'audioAlerts', 'alertCategories', 'isLeaderboardAnonymous'
+          ])
+          && (!('displayName' in changedFields) || isValidDisplayName(user.displayName))
+          && (!('language' in changedFields) || user.language.matches('[a-z]{2,3}'))
+          && (!('alertRadiusM' in changedFields) || isValidAlertRadius(user.alertRadiusM))
+          && (!('audioAlerts' in changedFields) || user.audioAlerts is bool)
+          && (!('alertCategories' in changedFields) || areValidAlertCategories(user.alertCategories))
+          && (!('isLeaderboardAnonymous' in changedFields) || user.isLeaderboardAnonymous is bool);
       }
 
       allow get: if isUser(uid);
-      allow update: if isUser(uid) && changesOnlySettings() && hasValidSettings(request.resource.data);
+      allow update: if isUser(uid)
+        && areValidSettings(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
     }
 
     match /reports/{reportId} {

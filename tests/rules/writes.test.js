@@ -21,6 +21,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'reportTombstones',
   'heatmapChanges',
   'moderationLog',
+  'issuedCodes',
   'coupons/existing/edits',
 ];
 

@@ -53,7 +53,7 @@ export async function createUserOfEveryFeature() {
 }
 
 /** Returns every document, subcollections included. The Admin SDK has no query across all collections. */
-async function fetchAllDocuments() {
+export async function fetchAllDocuments() {
   const databaseUrl = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/projects/${backend.projectId}/databases/(default)`;
   const response = await fetch(`${databaseUrl}/documents:runQuery`, {
     method: 'POST',

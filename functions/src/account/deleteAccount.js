@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { findAccountEmail } from '../auth/authAccounts.js';
+import { readAuthAccount } from '../auth/authAccounts.js';
 import { defineCallable } from '../core/definitions.js';
 import { eraseAccount } from './eraseAccount.js';
 
@@ -11,7 +11,7 @@ import { eraseAccount } from './eraseAccount.js';
 async function recordDeletion(uid, { auth, firestore, clock }) {
   const reference = firestore.collection('accountDeletions').doc(uid);
   // A repeated call finds no Auth account, and must keep the address that the first call recorded.
-  const email = await findAccountEmail(auth, uid);
+  const { email } = await readAuthAccount(auth, uid);
   await firestore
     .batch()
     .set(reference, { requestedAt: Timestamp.fromMillis(clock.getNowMs()), ...(email && { email }) }, { merge: true })

@@ -1,6 +1,6 @@
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { findAccountEmail } from '../auth/authAccounts.js';
+import { readAuthAccount } from '../auth/authAccounts.js';
 import { defineCallable } from '../core/definitions.js';
 import { createUserRecordQueries } from './userRecords.js';
 
@@ -28,7 +28,7 @@ export const exportUserData = defineCallable({
   schema: z.object({ cursor: cursorSchema.nullish() }),
   options: { memory: '512MiB', concurrency: 16 },
   async handler({ input: { cursor }, uid, user }, dependencies) {
-    const email = await findAccountEmail(dependencies.auth, uid);
+    const { email, signInTimes } = await readAuthAccount(dependencies.auth, uid);
     const queries = Object.entries(createUserRecordQueries({ uid, email }, dependencies));
     const pages = await Promise.all(
       queries
@@ -40,7 +40,7 @@ export const exportUserData = defineCallable({
       .map(([name, records]) => [name, records.at(-1).id]);
 
     return {
-      profile: serializeDocument(uid, { email, ...user }),
+      profile: serializeDocument(uid, { email, signInTimes, ...user }),
       records: Object.fromEntries(pages),
       nextCursor: cursorEntries.length > 0 ? Object.fromEntries(cursorEntries) : null,
     };

@@ -6,9 +6,10 @@ function ignoreAuthError(code) {
   };
 }
 
-export async function findAccountEmail(auth, uid) {
+/** Returns the `email` and `signInTimes` of `uid`. Both are `null` once the account is deleted. */
+export async function readAuthAccount(auth, uid) {
   const account = await auth.getUser(uid).catch(ignoreAuthError('auth/user-not-found'));
-  return account?.email ?? null;
+  return { email: account?.email ?? null, signInTimes: account?.metadata.toJSON() ?? null };
 }
 
 /** Succeeds also when the account is already deleted. */

@@ -68,6 +68,16 @@ it('lists a photo that could not be downloaded in the ZIP', async () => {
   ]);
 });
 
+it('saves no ZIP once the export is aborted', async () => {
+  const user = await createTestUser();
+  const exportFiles = { deleteArchives: jest.fn(), saveArchive: jest.fn() };
+  const options = { callFunction: (...args) => callFunction(user, ...args), exportFiles, signal: AbortSignal.abort() };
+
+  await expect(createDataExport(options)).rejects.toThrow('aborted');
+
+  expect(exportFiles.saveArchive).not.toHaveBeenCalled();
+});
+
 it('exports and then deletes a user with 1,000 reports and 200 photos', async () => {
   const { writeUserHistory } = await importServerModule('tests/support/host/testUserHistory.js');
   const user = await createTestUser();
