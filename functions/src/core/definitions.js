@@ -7,9 +7,17 @@ import { createRefusal } from './refusals.js';
 
 // Each define function returns a factory: `createFunctions` calls it with the entry's `getDependencies`.
 
+/** Firestore rejects a string with a lone surrogate, which has no UTF-8 encoding. */
+function hasWellFormedText(value) {
+  return typeof value === 'string' ? value.isWellFormed() : Object.values(value ?? {}).every(hasWellFormedText);
+}
+
 function parseInput(schema, data) {
   const result = schema.safeParse(data);
   if (!result.success) throw createRefusal('invalid-argument', 'invalid_input', z.prettifyError(result.error));
+  if (!hasWellFormedText(result.data)) {
+    throw createRefusal('invalid-argument', 'invalid_input', 'A string in the request has a lone surrogate');
+  }
   return result.data;
 }
 
