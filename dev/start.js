@@ -3,6 +3,7 @@ import { lanNetwork } from 'lan-network';
 import { coordinateSchema } from '../functions/src/domain/commonSchemas.js';
 import { LOOPBACK_HOST } from './emulators/addresses.js';
 import { runWithEmulators } from './emulators/runWithEmulators.js';
+import { linkDevRegions } from './linkDevRegions.js';
 import { SAMPLE_TOWN_CENTER } from './sampleRegion/center.js';
 
 function parseCoordinate(text) {
@@ -26,6 +27,7 @@ const position = options.position ? parseCoordinate(options.position) : SAMPLE_T
 process.exitCode = await runWithEmulators('node dev/serve.js', {
   host,
   environment: {
+    DEV_REGIONS_DIRECTORY: await linkDevRegions(),
     DEV_BASEMAP_PATHS: JSON.stringify(options.basemap),
     EXPO_PUBLIC_DEV_POSITION: JSON.stringify(position),
     EXPO_PUBLIC_DEV_USE_GPS: String(options.gps),

@@ -4,13 +4,13 @@ import { Dimensions } from 'react-native';
 function getMaxFontScale(element) {
   let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
   while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-  Dimensions.get('window').fontScale = fontScale;
   return fiber?.memoizedProps.maxFontSizeMultiplier ?? 1;
 }
 
 /** Enlarges the app's text as the phone's font size setting does, which react-native-web ignores. */
 export function simulateFontScale(fontScale) {
   if (fontScale === 1) return;
+  Dimensions.get('window').fontScale = fontScale;
 
   function scaleNewText() {
     for (const element of document.querySelectorAll('[style*="_400Regular"], [style*="_700Bold"]')) {

@@ -55,6 +55,7 @@ export async function captureScene({ browser, scene, variant, dependencies }) {
     errors.push(error);
   }
   const image = await page.screenshot();
+  await page.removeAllListeners();
   await page.evaluate(() => window.dispatchEvent(new Event('pagehide')));
   await page.waitForTimeout(DISCONNECT_DURATION_MS);
   await context.close();
