@@ -2,6 +2,8 @@ import { getBearingDegrees, getDistanceM } from '../functions/src/domain/geometr
 
 /** A hazard within this distance of a POI is listed with it. */
 export const POI_HAZARD_RADIUS_M = 200;
+/** The Nearby tab lists the hazards within this distance. */
+export const NEARBY_HAZARD_RADIUS_M = 2000;
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 

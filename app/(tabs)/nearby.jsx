@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NEARBY_HAZARD_RADIUS_M, NearbyHazards } from '../../components/nearby/NearbyHazards.jsx';
+import { NearbyHazards } from '../../components/nearby/NearbyHazards.jsx';
 import { NearbyPois } from '../../components/nearby/NearbyPois.jsx';
 import { BalanceChip } from '../../components/ui/BalanceChip.jsx';
 import { Banner } from '../../components/ui/Banner.jsx';
@@ -11,6 +11,7 @@ import { getBoundsAround } from '../../functions/src/domain/geometry.js';
 import { useNearbyOrigin } from '../../hooks/useNearbyOrigin.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useReportsInBounds } from '../../hooks/useReportsInBounds.js';
+import { NEARBY_HAZARD_RADIUS_M } from '../../utils/proximity.js';
 
 export default function NearbyScreen() {
   const { t } = useTranslation();

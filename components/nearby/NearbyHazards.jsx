@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { useShowOnMap } from '../../context/MapContext.jsx';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
-import { selectNearest } from '../../utils/proximity.js';
+import { NEARBY_HAZARD_RADIUS_M, selectNearest } from '../../utils/proximity.js';
 import { CategoryFilter } from '../map/CategoryFilter.jsx';
 import { ReportRow } from '../reports/ReportRow.jsx';
 import { Banner } from '../ui/Banner.jsx';
@@ -12,8 +12,6 @@ import { List } from '../ui/List.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
 import { StateView } from '../ui/StateView.jsx';
 import { DistanceLabel } from './DistanceLabel.jsx';
-
-export const NEARBY_HAZARD_RADIUS_M = 2000;
 
 function EmptyState({ status, retry, isFiltered }) {
   const { t } = useTranslation();
