@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { showToast } from '../../services/toast.js';
 import { Icon } from '../ui/Icon.jsx';
@@ -14,14 +14,15 @@ import { REDEMPTION_STATUS_STYLES } from './RedemptionStatusBadge.jsx';
 import { RedemptionStatusText } from './RedemptionStatusText.jsx';
 
 // A code is 21 modules wide, and scanners need black on white with a quiet zone of 4 modules, in the dark theme too.
-const QR_SIZE = 210;
-const QR_QUIET_ZONE = (QR_SIZE / 21) * 4;
+const QR_MODULE_SIZE = 7;
+const QR_SIZE = 21 * QR_MODULE_SIZE;
+const QUIET_ZONE_STYLE = { padding: 4 * QR_MODULE_SIZE, borderRadius: 20, backgroundColor: 'white' };
 
 function CodeImage({ code }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('redemption.qrCode')} className="overflow-hidden rounded-[20px]">
-      <QRCode value={code} size={QR_SIZE} quietZone={QR_QUIET_ZONE} color="black" backgroundColor="white" />
+    <View accessible role="img" aria-label={t('redemption.qrCode')} style={QUIET_ZONE_STYLE}>
+      <QRCode value={code} size={QR_SIZE} level="M" fgColor="black" bgColor="white" />
     </View>
   );
 }

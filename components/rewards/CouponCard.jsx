@@ -24,7 +24,8 @@ export function CouponCard({ coupon, note, action, onPress }) {
   return (
     <TicketCard offer={coupon} subtitle={subtitle} onPressHeader={onPress}>
       <PointsChip points={coupon.cost} />
-      <View className="flex-1" style={{ minWidth: MIN_NOTE_WIDTH * fontScale }}>
+      {/* The note takes the spare width, so a growing `action` widens only when it wraps onto its own line. */}
+      <View style={{ flexGrow: 1000, flexBasis: MIN_NOTE_WIDTH * fontScale }}>
         <Text variant="caption" tone="secondary">
           {note || t('coupon.stock', { count: coupon.stock })}
         </Text>

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../context/LanguageContext.jsx';
+import { getLocalizedText } from '../../functions/src/domain/coupons.js';
 import { useBlockingReason } from '../../hooks/useBlockingReason.js';
 import { useCoupons } from '../../hooks/useCoupons.js';
 import { sortCoupons } from '../../utils/rewardLists.js';
@@ -12,6 +14,7 @@ import { RecordsState } from './RecordsState.jsx';
 
 export function CouponList({ header, onRedeem }) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { coupons, status, retry } = useCoupons();
   const getBlockingReason = useBlockingReason();
 
@@ -22,7 +25,14 @@ export function CouponList({ header, onRedeem }) {
         coupon={coupon}
         note={reason && <BlockingReasonText coupon={coupon} reason={reason} />}
         action={
-          <Button isCompact label={t('coupon.redeem')} isDisabled={Boolean(reason)} onPress={() => onRedeem(coupon)} />
+          <Button
+            isCompact
+            className="grow"
+            label={t('coupon.redeem')}
+            accessibilityHint={getLocalizedText(coupon.title, language)}
+            isDisabled={Boolean(reason)}
+            onPress={() => onRedeem(coupon)}
+          />
         }
         onPress={() => router.push(`/coupon/${coupon.id}`)}
       />

@@ -19,12 +19,13 @@ import { SwitchRow } from '../ui/SwitchRow.jsx';
 import { Text } from '../ui/Text.jsx';
 import { LeaderboardRow } from './LeaderboardRow.jsx';
 
-function LeaderboardSummary({ leaderboard: { ownRow, resetsAtMs }, nowMs }) {
+function LeaderboardSummary({ leaderboard: { rows, ownRow, resetsAtMs }, nowMs }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
+  const isOwnRowInTopThree = rows.slice(0, 3).some((row) => row.isOwn);
   return (
     <>
-      <LeaderboardRow row={ownRow} />
+      {!isOwnRowInTopThree && <LeaderboardRow row={ownRow} />}
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
         <SectionLabel>{t('leaderboard.topDrivers')}</SectionLabel>
         {resetsAtMs && (

@@ -19,7 +19,7 @@ export function LeaderboardRow({ row: { rank, displayName, points, isOwn } }) {
   // The profile is live, so a new name or anonymity shows without reloading the leaderboard.
   const name = (isOwn ? getPublicName(profile) : displayName) ?? t('leaderboard.anonymous');
   const medalColor = points > 0 ? MEDAL_COLORS[rank - 1] : undefined;
-  const edgeColor = isOwn ? colors.accent : medalColor;
+  const edgeColor = medalColor ?? (isOwn ? colors.accent : undefined);
 
   return (
     <View

@@ -16,6 +16,7 @@ import { Banner } from '../ui/Banner.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { SheetHeader } from '../ui/SheetHeader.jsx';
+import { Text } from '../ui/Text.jsx';
 import { BlockingReasonText } from './BlockingReasonText.jsx';
 import { RedeemSummary } from './RedeemSummary.jsx';
 
@@ -37,6 +38,7 @@ export function RedeemSheet({ coupon: selectedCoupon, onClose }) {
   };
   const issuedId = usePendingRedemptions().unopenedRedemptions.find(({ couponId }) => couponId === coupon.id)?.id;
   const reason = isRunning ? null : getBlockingReason(coupon, expectedCost);
+  const terms = getLocalizedText(coupon.terms, language);
   const { icon, color } = POI_STYLES[coupon.category];
 
   const openCode = useEffectEvent(() => {
@@ -60,7 +62,7 @@ export function RedeemSheet({ coupon: selectedCoupon, onClose }) {
 
   const footer = (
     <>
-      {error && (
+      {error && (!reason || isTransientError(error)) && (
         <Banner
           icon="alert-circle"
           tone="danger"
@@ -90,6 +92,11 @@ export function RedeemSheet({ coupon: selectedCoupon, onClose }) {
         title={getLocalizedText(coupon.title, language)}
         titleVariant="subheading"
       />
+      {Boolean(terms) && (
+        <Text variant="caption" tone="secondary">
+          {terms}
+        </Text>
+      )}
       <RedeemSummary points={startPoints ?? profile.points} cost={expectedCost} />
     </Sheet>
   );

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { disableNetwork } from 'firebase/firestore';
-import QRCode from 'react-native-qrcode-svg';
+import Svg from 'react-native-svg';
+import QRCode from 'react-qr-code';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { backend, callFunction, createTestUser, getPoints, listDocuments } from '../support/backend.js';
 import { createTestCoupon, redeemTestCoupon } from '../support/coupons.js';
@@ -132,12 +133,13 @@ describe('the code screen', () => {
 
   it('draws the QR code black on white, whatever the theme, with a quiet zone of 4 of its 21 modules', async () => {
     await renderApp({ user, path });
-    await findQrCode();
 
-    const { value, color, backgroundColor, quietZone, size } = screen.UNSAFE_getByType(QRCode).props;
+    const image = await findQrCode();
 
-    expect({ value, color, backgroundColor }).toEqual({ value: CODE, color: 'black', backgroundColor: 'white' });
-    expect(quietZone / (size / 21)).toBe(4);
+    const { viewBox, width } = image.findByType(Svg).props;
+    expect(image.findByType(QRCode).props).toMatchObject({ value: CODE, fgColor: 'black', bgColor: 'white' });
+    expect(viewBox).toBe('0 0 21 21');
+    expect(image).toHaveStyle({ backgroundColor: 'white', padding: (width / 21) * 4 });
   });
 
   it('keeps the code out of unencrypted storage', async () => {
