@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { SAMPLE_TOWN_CENTER } from '../../../dev/sampleRegion/center.js';
 import { offsetCoordinate } from '../../../functions/src/domain/geometry.js';
+import { isTransientError } from '../../../utils/errors.js';
 import {
   backend,
   callFunction,
@@ -22,6 +23,23 @@ beforeEach(async () => {
 
 function submit(submission) {
   return callFunction(user, 'submitReport', submission);
+}
+
+/**
+ * Sends all `submissions` at once, and returns the result or refusal reason of each. A transient error is
+ * retried in turn, as the Outbox does: the emulator ends a lock conflict only by timeout, so joint retries can starve.
+ */
+async function submitSimultaneously(submissions) {
+  const getOutcome = (submission) =>
+    submit(submission).then(
+      (result) => result.submissionResult,
+      (error) => (isTransientError(error) ? 'transient' : error.reason),
+    );
+  const outcomes = await Promise.all(submissions.map(getOutcome));
+  for (const [index, submission] of submissions.entries()) {
+    while (outcomes[index] === 'transient') outcomes[index] = await getOutcome(submission);
+  }
+  return outcomes;
 }
 
 async function submitAndRead(fields) {
@@ -190,12 +208,9 @@ describe('the daily limit', () => {
       createSubmission(offsetCoordinate(SAMPLE_TOWN_CENTER, { northM: 100 * index })),
     );
 
-    const results = await Promise.allSettled(
-      submissions.map((submission) => callFunctionWithRetry(user, 'submitReport', submission)),
-    );
+    const outcomes = await submitSimultaneously(submissions);
 
-    const errors = results.filter((result) => result.status === 'rejected').map((result) => result.reason);
-    expect(errors.map((error) => error.reason)).toEqual(Array(10).fill('daily_limit_reached'));
+    expect(outcomes.sort()).toEqual([...Array(20).fill('created'), ...Array(10).fill('daily_limit_reached')]);
     expect(await listDocuments('reports')).toHaveLength(20);
     expect(await getPoints(user)).toBe(200);
   });
