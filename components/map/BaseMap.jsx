@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +32,8 @@ export function BaseMap({
   const sizeRef = useRef(null);
   const [hasSize, setHasSize] = useState(false);
   const [isMapReady, setIsMapReady] = useState(false);
+  // On Android, a map whose screen is covered before it is ready never draws its markers.
+  const isMapMounted = useIsFocused() || isMapReady;
   const mapViewRef = useMapCamera(ref, isMapReady && hasSize);
   const mapPadding = { ...NO_PADDING, ...padding };
   // A right-to-left layout can displace the native map's markers.
@@ -53,32 +56,34 @@ export function BaseMap({
 
   return (
     <View style={[styles.container, !isInteractive && styles.inert, surfaceStyle]}>
-      <MapView
-        provider="google"
-        accessibilityLabel={t('map.label')}
-        style={StyleSheet.absoluteFill}
-        customMapStyle={MAP_STYLES[colorScheme]}
-        initialCamera={initialCamera}
-        mapPadding={mapPadding}
-        paddingAdjustmentBehavior="never"
-        maxZoomLevel={MAX_ZOOM}
-        scrollEnabled={isInteractive}
-        zoomEnabled={isInteractive}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        moveOnMarkerPress={false}
-        toolbarEnabled={false}
-        showsBuildings={false}
-        showsCompass={false}
-        showsIndoors={false}
-        showsMyLocationButton={false}
-        {...mapViewProps}
-        ref={mapViewRef}
-        onLayout={handleLayout}
-        onMapReady={() => setIsMapReady(true)}
-        onPress={handlePress}
-        onRegionChangeComplete={handleRegionChangeComplete}
-      />
+      {isMapMounted && (
+        <MapView
+          provider="google"
+          accessibilityLabel={t('map.label')}
+          style={StyleSheet.absoluteFill}
+          customMapStyle={MAP_STYLES[colorScheme]}
+          initialCamera={initialCamera}
+          mapPadding={mapPadding}
+          paddingAdjustmentBehavior="never"
+          maxZoomLevel={MAX_ZOOM}
+          scrollEnabled={isInteractive}
+          zoomEnabled={isInteractive}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          moveOnMarkerPress={false}
+          toolbarEnabled={false}
+          showsBuildings={false}
+          showsCompass={false}
+          showsIndoors={false}
+          showsMyLocationButton={false}
+          {...mapViewProps}
+          ref={mapViewRef}
+          onLayout={handleLayout}
+          onMapReady={() => setIsMapReady(true)}
+          onPress={handlePress}
+          onRegionChangeComplete={handleRegionChangeComplete}
+        />
+      )}
     </View>
   );
 }

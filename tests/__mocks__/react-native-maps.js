@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fromLatLng, getCameraRegion, TYPICAL_PHONE_SIZE } from '../../utils/viewport.js';
 
 /** Receives the props of every render of a `Marker`. */
@@ -62,7 +62,8 @@ export default function MapView({ ref, initialCamera, mapPadding, children, ...p
 export function Marker(props) {
   markerRenderSpy(props);
   assertLatLng(props.coordinate, 'Marker.coordinate');
-  if (!props.image) throw new Error('Marker.image is required, since the app draws no default pins');
+  if (Platform.OS === 'ios' && props.image) throw new Error('Marker.image does not load on iOS');
+  if (Platform.OS === 'android' && props.children) throw new Error('Marker.children are clipped or blank on Android');
   // Without a handler of its own, a press would bubble to the map's onPress.
   return <View testID="map-marker" accessible {...props} onPress={(event) => props.onPress?.(event)} />;
 }
