@@ -2,8 +2,9 @@ import { getBearingDegrees, getDistanceM } from '../functions/src/domain/geometr
 
 /** A hazard within this distance of a POI is listed with it. */
 export const POI_HAZARD_RADIUS_M = 200;
-/** The Nearby tab lists the hazards within this distance. */
-export const NEARBY_HAZARD_RADIUS_M = 2000;
+/** The Nearby tab lists the hazards within the first of these radii that holds `MIN_NEARBY_REPORT_COUNT`. */
+export const NEARBY_RADII_M = [700, 1500, 3000, 6000];
+export const MIN_NEARBY_REPORT_COUNT = 8;
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 

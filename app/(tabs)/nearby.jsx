@@ -7,18 +7,14 @@ import { BalanceChip } from '../../components/ui/BalanceChip.jsx';
 import { Banner } from '../../components/ui/Banner.jsx';
 import { Screen } from '../../components/ui/Screen.jsx';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.jsx';
-import { getBoundsAround } from '../../functions/src/domain/geometry.js';
 import { useNearbyOrigin } from '../../hooks/useNearbyOrigin.js';
 import { usePermission } from '../../hooks/usePermission.js';
-import { useReportsInBounds } from '../../hooks/useReportsInBounds.js';
-import { NEARBY_HAZARD_RADIUS_M } from '../../utils/proximity.js';
 
 export default function NearbyScreen() {
   const { t } = useTranslation();
   const [segment, setSegment] = useState('pois');
   const { origin, isOwnPosition } = useNearbyOrigin();
   const { status: permissionStatus, enablePermission } = usePermission('location');
-  const reportResult = useReportsInBounds(getBoundsAround(origin, NEARBY_HAZARD_RADIUS_M));
   const segments = [
     { value: 'pois', label: t('nearby.places') },
     { value: 'hazards', label: t('nearby.hazards') },
@@ -43,8 +39,8 @@ export default function NearbyScreen() {
         )}
         <SegmentedControl segments={segments} value={segment} onChange={setSegment} />
       </View>
-      {segment === 'pois' && <NearbyPois origin={origin} reports={reportResult.reports} />}
-      {segment === 'hazards' && <NearbyHazards origin={origin} reportResult={reportResult} />}
+      {segment === 'pois' && <NearbyPois origin={origin} />}
+      {segment === 'hazards' && <NearbyHazards origin={origin} />}
     </Screen>
   );
 }

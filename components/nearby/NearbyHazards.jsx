@@ -2,23 +2,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { useShowOnMap } from '../../context/MapContext.jsx';
+import { HAZARD_CATEGORIES } from '../../functions/src/domain/categories.js';
+import { useNearestReports } from '../../hooks/useNearestReports.js';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
-import { NEARBY_HAZARD_RADIUS_M, selectNearest } from '../../utils/proximity.js';
 import { CategoryFilter } from '../map/CategoryFilter.jsx';
 import { ReportRow } from '../reports/ReportRow.jsx';
 import { Banner } from '../ui/Banner.jsx';
+import { Button } from '../ui/Button.jsx';
 import { ErrorState } from '../ui/ErrorState.jsx';
 import { List } from '../ui/List.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
 import { StateView } from '../ui/StateView.jsx';
 import { DistanceLabel } from './DistanceLabel.jsx';
 
-function EmptyState({ status, retry, isFiltered }) {
+function EmptyState({ status, retry, radiusM, isFiltered }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  if (status === 'loading' || status === 'idle') return <Skeleton rowCount={6} />;
+  if (status === 'loading') return <Skeleton rowCount={6} />;
   if (status !== 'ready') return <ErrorState onRetry={retry} />;
-  const distance = formatDistance(NEARBY_HAZARD_RADIUS_M);
+  const distance = formatDistance(radiusM);
   const message = t(isFiltered ? 'nearby.noHazards.filteredMessage' : 'nearby.noHazards.message', { distance });
   return <StateView icon="shield-check" tone="success" title={t('nearby.noHazards.title')} message={message} />;
 }
@@ -28,15 +30,16 @@ function getNoticeKey({ status, isTruncated }) {
   return isTruncated ? 'nearby.truncatedHazards' : null;
 }
 
-/** The Hazards segment of the Nearby tab. `reportResult` is the result of `useReportsInBounds` around `origin`. */
-export function NearbyHazards({ origin, reportResult }) {
+/** The Hazards segment of the Nearby tab. */
+export function NearbyHazards({ origin }) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormat();
   const showOnMap = useShowOnMap();
   const [selectedCategories, setSelectedCategories] = useState([]);
-  const refreshProps = usePullToRefresh(reportResult.retry);
   const isFiltered = selectedCategories.length > 0;
-  const matches = reportResult.reports.filter((report) => !isFiltered || selectedCategories.includes(report.category));
-  const reports = selectNearest(matches, origin, NEARBY_HAZARD_RADIUS_M);
+  const reportResult = useNearestReports(origin, isFiltered ? selectedCategories : HAZARD_CATEGORIES);
+  const { reports, retry, nextRadiusM, increaseRadius } = reportResult;
+  const refreshProps = usePullToRefresh(retry);
   const noticeKey = reports.length > 0 && getNoticeKey(reportResult);
 
   function renderReport(report) {
@@ -57,6 +60,17 @@ export function NearbyHazards({ origin, reportResult }) {
         items={reports}
         renderItem={renderReport}
         header={noticeKey && <Banner icon="alert-outline" tone="warning" message={t(noticeKey)} />}
+        footer={
+          reports.length > 0 &&
+          nextRadiusM && (
+            <Button
+              variant="secondary"
+              label={t('nearby.hazardsWithin', { distance: formatDistance(nextRadiusM) })}
+              icon="radar"
+              onPress={increaseRadius}
+            />
+          )
+        }
         emptyState={<EmptyState {...reportResult} isFiltered={isFiltered} />}
         {...refreshProps}
       />

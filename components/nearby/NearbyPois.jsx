@@ -6,8 +6,8 @@ import { CategoryChips } from '../ui/CategoryChips.jsx';
 import { Chip, ChipRow } from '../ui/Chip.jsx';
 import { NearestPoiList } from './NearestPoiList.jsx';
 
-/** The Places segment of the Nearby tab. `reports` are the hazards around `origin`. */
-export function NearbyPois({ origin, reports }) {
+/** The Places segment of the Nearby tab. */
+export function NearbyPois({ origin }) {
   const { t } = useTranslation();
   const [isOpenNow, setIsOpenNow] = useState(false);
   const [selectedCategories, setSelectedCategories] = useState([]);
@@ -31,7 +31,6 @@ export function NearbyPois({ origin, reports }) {
         origin={origin}
         categories={categories}
         isOpenNow={isOpenNow}
-        reports={reports}
       />
     </>
   );

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useShowOnMap } from '../../context/MapContext.jsx';
+import { getBoundsAround, getDistanceM } from '../../functions/src/domain/geometry.js';
 import { useNearestPois } from '../../hooks/useNearestPois.js';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
-import { POI_HAZARD_RADIUS_M, selectNearest } from '../../utils/proximity.js';
+import { useReportsInBounds } from '../../hooks/useReportsInBounds.js';
+import { NEARBY_RADII_M, POI_HAZARD_RADIUS_M, selectNearest } from '../../utils/proximity.js';
 import { Banner } from '../ui/Banner.jsx';
 import { ErrorState } from '../ui/ErrorState.jsx';
 import { List } from '../ui/List.jsx';
@@ -11,6 +13,8 @@ import { StateView } from '../ui/StateView.jsx';
 import { DistanceLabel } from './DistanceLabel.jsx';
 import { OsmCredit } from './OsmCredit.jsx';
 import { PoiRow } from './PoiRow.jsx';
+
+const [REPORT_RADIUS_M] = NEARBY_RADII_M;
 
 function EmptyState({ isLoading, isFromCache, isOutsideCoverage, error, refresh }) {
   const { t } = useTranslation();
@@ -25,19 +29,25 @@ function EmptyState({ isLoading, isFromCache, isOutsideCoverage, error, refresh 
   );
 }
 
-export function NearestPoiList({ origin, categories, isOpenNow, reports }) {
+export function NearestPoiList({ origin, categories, isOpenNow }) {
   const { t } = useTranslation();
   const showOnMap = useShowOnMap();
   const result = useNearestPois({ origin, categories, isOpenNow });
   const { pois, isFromCache, error, refresh } = result;
+  const { reports } = useReportsInBounds(getBoundsAround(origin, REPORT_RADIUS_M));
   const refreshProps = usePullToRefresh(refresh);
   const hasPois = pois.length > 0;
+
+  function countHazards(poi) {
+    const areHazardsLoaded = getDistanceM(origin, poi) + POI_HAZARD_RADIUS_M <= REPORT_RADIUS_M;
+    return areHazardsLoaded ? selectNearest(reports, poi, POI_HAZARD_RADIUS_M).length : undefined;
+  }
 
   function renderPoi(poi) {
     return (
       <PoiRow
         poi={poi}
-        hazardCount={selectNearest(reports, poi, POI_HAZARD_RADIUS_M).length}
+        hazardCount={countHazards(poi)}
         trailing={<DistanceLabel origin={origin} target={poi} />}
         onPress={() => showOnMap({ type: 'poi', poi })}
       />

@@ -110,6 +110,15 @@ describe('Hazards', () => {
     await waitFor(() => expect(listHazardTitles()).toEqual(['Accident', 'Pothole']));
   });
 
+  it('looks farther when few hazards are close', async () => {
+    await createTestReport({ category: 'accident', ...offsetFromCenter({ northM: 5000 }) });
+    await renderApp({ path: '/nearby' });
+
+    await pressControl('Hazards', 'tab');
+
+    expect(await findRow(/^Accident$/)).toHaveTextContent(/5 km/);
+  });
+
   it('says when none is reported', async () => {
     await renderApp({ path: '/nearby' });
 
