@@ -3,13 +3,14 @@ import { useIsOnline } from '../context/ConnectivityContext.jsx';
 import { useMapState } from '../context/MapContext.jsx';
 import { HAZARD_CATEGORIES } from '../functions/src/domain/categories.js';
 import { isWithinBounds } from '../functions/src/domain/geometry.js';
+import { MAX_ZOOM } from '../utils/viewport.js';
 import { useHeatmapCells } from './useHeatmapCells.js';
 import { useReportsInBounds } from './useReportsInBounds.js';
 
 /** Below this zoom a phone shows a whole city, whose reports would exceed the query limits. */
-export const MIN_PIN_ZOOM = 13;
+const MIN_PIN_ZOOM = 13;
 
-const NO_CELLS = [];
+const NO_ITEMS = [];
 
 function useFilteredReports(bounds, categories) {
   const { loadedReports, status, isTruncated, retry } = useReportsInBounds(bounds);
@@ -28,7 +29,7 @@ function useFilteredCells(bounds, categories) {
 
 /**
  * Returns the hazards that the map draws in a viewport, with the category filter and the heat map toggle: `reports`
- * when zoomed in, `areaCells` with counts of active reports when zoomed out, or `heatCells` while the heat map is on.
+ * when zoomed in, `areaCells` with counts of active reports when zoomed out or truncated, or `heatCells`.
  */
 export function useHazardLayer({ bounds, zoom }) {
   const isOnline = useIsOnline();
@@ -37,12 +38,14 @@ export function useHazardLayer({ bounds, zoom }) {
   const categories = selectedCategories.length > 0 ? selectedCategories : HAZARD_CATEGORIES;
 
   // Without a connection there are no counts, so the cached pins show at any zoom.
-  const hasPins = !isHeatmapVisible && (zoom >= MIN_PIN_ZOOM || !isOnline);
-  const reportResult = useFilteredReports(hasPins ? bounds : null, categories);
-  const cellResult = useFilteredCells(hasPins ? null : bounds, categories);
-  const { status, retry } = hasPins ? reportResult : cellResult;
-  const areaCells = hasPins || isHeatmapVisible ? NO_CELLS : cellResult.activeCells;
-  const heatCells = isHeatmapVisible ? cellResult.cells : NO_CELLS;
+  const loadsReports = !isHeatmapVisible && (zoom >= MIN_PIN_ZOOM || !isOnline);
+  const reportResult = useFilteredReports(loadsReports ? bounds : null, categories);
+  // A truncated result holds one corner of the view, and the rest would look free of hazards.
+  const loadsCells = !loadsReports || (reportResult.isTruncated && zoom < MAX_ZOOM);
+  const cellResult = useFilteredCells(loadsCells ? bounds : null, categories);
+  const { status, retry } = loadsReports ? reportResult : cellResult;
+  const areaCells = loadsCells && !isHeatmapVisible ? cellResult.activeCells : NO_ITEMS;
+  const heatCells = isHeatmapVisible ? cellResult.cells : NO_ITEMS;
 
   // The cells lag by a few minutes, so a loaded report counts even while no pins are drawn.
   const hasReports = useMapState((state) =>
@@ -51,7 +54,7 @@ export function useHazardLayer({ bounds, zoom }) {
   const hasCells = [...areaCells, ...heatCells].some((cell) => isWithinBounds(cell, bounds));
 
   return {
-    reports: reportResult.reports,
+    reports: areaCells.length > 0 ? NO_ITEMS : reportResult.reports,
     areaCells,
     heatCells,
     status,

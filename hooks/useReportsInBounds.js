@@ -69,7 +69,8 @@ export function useReportsInBounds(bounds) {
     reports: loadedReports.filter((report) => isWithinBounds(report, bounds)),
     loadedReports,
     status,
-    isTruncated: status === 'ready' && result.isTruncated,
+    // It holds while the next result loads, so that a pan over a dense area does not toggle it.
+    isTruncated: ['ready', 'loading'].includes(status) && Boolean(lastResult?.isTruncated),
     retry: () => setCover(createCover(bounds)),
   };
 }

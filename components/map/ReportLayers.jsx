@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { MARKER_IMAGES } from '../../assets/markers/index.js';
 import { useMapStore } from '../../context/MapContext.jsx';
 import { useOutboxItems } from '../../context/OutboxContext.jsx';
-import { MIN_PIN_ZOOM } from '../../hooks/useHazardLayer.js';
 import { CLUSTER_LAYERS } from '../../utils/clustering.js';
+import { MAX_ZOOM } from '../../utils/viewport.js';
 import { ClusterLayer } from './ClusterLayer.jsx';
 import { CountMarker } from './CountMarker.jsx';
 import { HazardMarker } from './HazardMarker.jsx';
 import { ImageMarker, MARKER_Z_INDEX } from './ImageMarker.jsx';
 
-const AREA_ZOOM_STEP = 3;
+const AREA_ZOOM_STEP = 2.5;
 
 /** The pins and clusters of `reports`. The report of `selectedId` has its own marker. */
 export function ReportLayer({ reports, selectedId, onZoomTo, onSelect }) {
@@ -35,7 +35,7 @@ export function AreaCountLayer({ cells, onZoomTo }) {
   const mapStore = useMapStore();
 
   function zoomToArea(marker) {
-    onZoomTo(marker, Math.min(mapStore.getState().viewport.zoom + AREA_ZOOM_STEP, MIN_PIN_ZOOM + 1));
+    onZoomTo(marker, Math.min(mapStore.getState().viewport.zoom + AREA_ZOOM_STEP, MAX_ZOOM));
   }
 
   const renderMarker = (marker) => <CountMarker type="report" cluster={marker} onPress={() => zoomToArea(marker)} />;

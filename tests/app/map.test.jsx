@@ -237,6 +237,17 @@ describe('heat map tiles', () => {
     expect(subscribeSpy).not.toHaveBeenCalled();
   });
 
+  it('shows the full count in place of pins that the query limit cuts', async () => {
+    const reportCount = reportQueries.REPORT_QUERY_LIMIT + 1;
+    await createTestReports(Array.from({ length: reportCount }, () => ({})));
+    await backend.runJob('updateHeatmap');
+
+    await renderApp();
+    await screen.findByText(/^Some reports are not shown/);
+
+    await waitFor(() => expect(getReportMarkerLabels()).toEqual([`${reportCount} reports`]));
+  });
+
   it('draws the heat map with a legend for a guest', async () => {
     await renderCountedReports();
 
