@@ -1,19 +1,30 @@
 import * as Notifications from 'expo-notifications';
 import { NOTIFICATION_CHANNEL_ID } from '../functions/src/domain/push.js';
 
-/** Creates or renames the Android channel. Android 13 shows its permission prompt only once a channel exists. */
-export async function createNotificationChannel(name) {
+// On Android the channel decides the sound, and a notification with neither sound nor vibration gets no banner.
+const SILENT_CHANNEL_ID = 'silentAlerts';
+const VIBRATION_PATTERN_MS = [0, 250];
+
+/** Creates or renames the Android channels. Android 13 shows its permission prompt only once a channel exists. */
+export async function createNotificationChannels(t) {
+  const importance = Notifications.AndroidImportance.HIGH;
   await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
-    name,
-    importance: Notifications.AndroidImportance.HIGH,
+    name: t('permissions.notifications.channelName'),
+    importance,
+  });
+  await Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
+    name: t('permissions.notifications.silentChannelName'),
+    importance,
+    sound: null,
+    enableVibrate: true,
   });
 }
 
 /** Shows a local notification at once. A tap opens the report `data.reportId`. */
 export async function showNotification({ title, body, data, hasSound }) {
   await Notifications.scheduleNotificationAsync({
-    content: { title, body, data, sound: hasSound },
-    trigger: { channelId: NOTIFICATION_CHANNEL_ID },
+    content: { title, body, data, sound: hasSound, vibrate: VIBRATION_PATTERN_MS },
+    trigger: { channelId: hasSound ? NOTIFICATION_CHANNEL_ID : SILENT_CHANNEL_ID },
   });
 }
 

@@ -3,11 +3,11 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import { i18n } from './i18n.js';
-import { createNotificationChannel } from './notifications.js';
+import { createNotificationChannels } from './notifications.js';
 
 /** Android 13 shows its notification prompt only when a channel exists. */
 async function requestNotificationPermission() {
-  await createNotificationChannel(i18n.t('permissions.notifications.channelName'));
+  await createNotificationChannels(i18n.t);
   return Notifications.requestPermissionsAsync();
 }
 

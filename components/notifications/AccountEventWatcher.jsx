@@ -17,7 +17,6 @@ export function AccountEventWatcher() {
   const { backend, notifications } = useServices();
   const { uid } = useAuth();
   const showOnMap = useShowOnMap();
-  const channelName = t('permissions.notifications.channelName');
 
   const showEventBanner = useEffectEvent((event) => {
     const { title, body } = describeAccountEvent(event, t);
@@ -32,8 +31,8 @@ export function AccountEventWatcher() {
   usePushRegistration();
 
   useEffect(() => {
-    notifications.createNotificationChannel(channelName);
-  }, [notifications, channelName]);
+    notifications.createNotificationChannels(t);
+  }, [notifications, t]);
 
   useEffect(() => {
     notifications.enableForegroundNotifications();

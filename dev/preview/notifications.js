@@ -1,6 +1,6 @@
 // A browser has no notification tray or push token, so the preview shows only the in-app banners.
 
-export async function createNotificationChannel() {}
+export async function createNotificationChannels() {}
 
 export async function showNotification() {}
 

@@ -57,7 +57,8 @@ export async function scheduleNotificationAsync({ content, trigger }) {
   if (trigger !== null && !trigger?.type && !trigger?.channelId) {
     throw new TypeError('trigger must be null, or contain type or channelId');
   }
-  await deliverNotification(content);
+  const hasBanner = Platform.OS === 'ios' || content.sound !== false || Boolean(content.vibrate);
+  if (hasBanner) await deliverNotification({ ...content, channelId: trigger?.channelId });
 }
 
 export async function dismissAllNotificationsAsync() {

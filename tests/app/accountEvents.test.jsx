@@ -44,6 +44,17 @@ describe('banners', () => {
     await waitFor(() => expect(eventTypes).toEqual(['removed']));
   });
 
+  it('shows a muted notification through a channel without sound', async () => {
+    const { notifications } = await createTestServices();
+    notifications.enableForegroundNotifications();
+    await notifications.createNotificationChannels((key) => key);
+
+    await notifications.showNotification({ title: 'Pothole', hasSound: false });
+
+    const [{ channelId }] = notificationsMock.shownNotifications;
+    expect(notificationsMock.channels.get(channelId)).toMatchObject({ sound: null });
+  });
+
   it('hides the pushed copy of an event while the app is open', async () => {
     const { notifications } = await createTestServices();
     notifications.enableForegroundNotifications();
