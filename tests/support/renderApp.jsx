@@ -15,6 +15,9 @@ import { createPhoneServices } from '../../services/createPhoneServices.js';
 import { writeJson } from '../../services/storage.js';
 import { backend } from './backend.js';
 
+/** With an empty Babel cache, the first render compiles every screen. */
+const FIRST_RENDER_TIMEOUT_MS = 240_000;
+
 /** The services of the running app. */
 export let services = null;
 
@@ -63,7 +66,7 @@ export async function restartApp({ user, path = '/', prepareServices } = {}) {
   const wrapper = ({ children }) => <DeferredProvider appServices={appServices}>{children}</DeferredProvider>;
   const view = renderRouter('./app', { initialUrl: path, wrapper });
   jest.useRealTimers();
-  await screen.findByTestId('screens');
+  await screen.findByTestId('screens', {}, { timeout: FIRST_RENDER_TIMEOUT_MS });
   return view;
 }
 

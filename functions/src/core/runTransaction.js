@@ -1,8 +1,11 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { createRefusal, isRefusal } from './refusals.js';
 
+/** A transaction that loses a lock during a read fails with this message instead of `ABORTED`. */
+const ENDED_TRANSACTION_MESSAGE = /transaction (is invalid or closed|has expired)/i;
+
 function convertContentionError(error) {
-  if (error.code !== GrpcStatus.ABORTED) throw error;
+  if (error.code !== GrpcStatus.ABORTED && !ENDED_TRANSACTION_MESSAGE.test(error.message)) throw error;
   return createRefusal('aborted', 'server_busy', `The transaction was aborted by contention: ${error.message}`);
 }
 

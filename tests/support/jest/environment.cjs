@@ -8,6 +8,8 @@ process.env.FIREBASE_DEBUG_FEATURES = JSON.stringify({ skipTokenVerification: tr
 
 /** Gives tests `testHost`, their access to the Jest worker's own Node context. */
 module.exports = class HostEnvironment extends TestEnvironment {
+  #timeouts = [];
+
   constructor(config, context) {
     super(config, context);
     const { rootDir, testEnvironmentOptions } = config.projectConfig;
@@ -16,5 +18,16 @@ module.exports = class HostEnvironment extends TestEnvironment {
       networkGlobals: { fetch, Headers, Request, Response, AbortController, AbortSignal },
       usesFunctionsEmulator: testEnvironmentOptions.usesFunctionsEmulator ?? false,
     };
+    this.global.setTimeout = (...timeoutArguments) => {
+      const timeout = setTimeout(...timeoutArguments);
+      this.#timeouts.push(timeout);
+      return timeout;
+    };
+  }
+
+  /** SWR and Firebase Auth never cancel their retry and network timeouts, which would keep the worker alive. */
+  teardown() {
+    this.#timeouts.forEach(clearTimeout);
+    return super.teardown();
   }
 };
