@@ -20,7 +20,7 @@ export default function AboutScreen() {
           <Text variant="subheading" selectable>
             {operator.name}
           </Text>
-          <Text tone="secondary" selectable>
+          <Text variant="caption" tone="secondary" selectable>
             {operator.contact}
           </Text>
         </View>

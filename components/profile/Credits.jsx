@@ -32,20 +32,16 @@ export function Credits() {
     <>
       <SectionLabel>{t('about.credits')}</SectionLabel>
       <ExternalLinkRow
-        icon="map-search"
-        iconTone="success"
         title={t('about.openStreetMap')}
         subtitle={t('about.openStreetMapUse')}
         url="https://www.openstreetmap.org/copyright"
       />
       <ExternalLinkRow
-        icon="google-maps"
         title={t('about.googleTerms')}
         subtitle={t('about.googleUse')}
         url="https://maps.google.com/help/terms_maps/"
       />
       <ExternalLinkRow
-        icon="shield-lock"
         title={t('about.googlePrivacy')}
         subtitle={t('about.googleUse')}
         url="https://policies.google.com/privacy"

@@ -24,7 +24,7 @@ export function OwnReportRow({ report, nowMs }) {
       <IconTile {...HAZARD_STYLES[report.category]} />
       <View className="flex-1">
         <Text variant="strong">{t(`hazard.${report.category}`)}</Text>
-        <Text variant="caption" tone="secondary" numberOfLines={1}>
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
           {report.address ?? isolateLeftToRight(formatCoordinate(report))}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">

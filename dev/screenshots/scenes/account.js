@@ -85,6 +85,17 @@ export const scenes = [
     prepare: ({ page, t }) => page.getByText(t('dataExport.intro')).waitFor(),
   },
   {
+    name: 'export-progress',
+    path: '/settings/export',
+    login: 'driver',
+    position: HAZARD_FREE_POSITION,
+    async prepare({ page, t, pressControl }) {
+      // The photo requests stay pending.
+      await page.route(/getPhoto/, () => {});
+      await Promise.all([page.waitForRequest(/getPhoto/), pressControl(t('dataExport.start'))]);
+    },
+  },
+  {
     name: 'export-ready',
     path: '/settings/export',
     login: 'driver',
@@ -100,6 +111,20 @@ export const scenes = [
     login: 'driver',
     position: HAZARD_FREE_POSITION,
     prepare: ({ page }) => page.getByRole('textbox').fill('DELETE'),
+  },
+  {
+    name: 'account-deleted',
+    path: '/settings/delete-account',
+    position: HAZARD_FREE_POSITION,
+    async prepare({ page, t, pressControl }) {
+      await pressControl(t('common.signIn'));
+      const { codeInput, code } = await requestCode({ page, t, pressControl });
+      await codeInput.fill(code);
+      await pressControl(t('signIn.keepName'));
+      await page.getByLabel(/DELETE/).fill('DELETE');
+      await pressControl(t('deleteAccount.submit'));
+      await page.getByText(t('deleteAccount.doneTitle')).waitFor();
+    },
   },
   { name: 'privacy', path: '/settings/privacy' },
   { name: 'about', path: '/settings/about' },
