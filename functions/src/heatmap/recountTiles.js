@@ -1,46 +1,80 @@
 import { Filter, Timestamp } from 'firebase-admin/firestore';
-import { HEAT_RETENTION_MS } from '../domain/heatmap.js';
+import { HEAT_RETENTION_MS, TILE_PRECISIONS } from '../domain/heatmap.js';
 import { aggregateCells, createReportCell } from './heatmapCells.js';
+import { getSubtileId } from './markHeatmapChange.js';
+
+/** When more of a tile's 32 subtiles have changed, one query recounts the whole tile. */
+const MAX_SUBTILE_QUERY_COUNT = 16;
 
 function getParentId(tileId) {
   return tileId.slice(0, -1) || null;
 }
 
-function writeTile(firestore, tileId, { finerCells, recountAt = null }) {
-  const reference = firestore.collection('heatmapTiles').doc(tileId);
+function getTileReference(firestore, tileId) {
+  return firestore.collection('heatmapTiles').doc(tileId);
+}
+
+function writeTile(reference, { finerCells, ...fields }) {
   if (finerCells.length === 0) return reference.delete();
-  return reference.set({ parentId: getParentId(tileId), cells: aggregateCells(tileId, finerCells), recountAt });
+  return reference.set({
+    ...fields,
+    parentId: getParentId(reference.id),
+    cells: aggregateCells(reference.id, finerCells),
+  });
 }
 
-/** Returns when the oldest resolved report stops counting, or null when all are active. */
-function getRecountTime(reports) {
-  const oldestCreatedAtMs = reports
-    .filter((report) => report.status === 'resolved')
-    .reduce((oldestMs, report) => Math.min(oldestMs, report.createdAt.toMillis()), Infinity);
-  return Number.isFinite(oldestCreatedAtMs) ? Timestamp.fromMillis(oldestCreatedAtMs + HEAT_RETENTION_MS) : null;
-}
-
-async function recountFinestTile(firestore, tileId, nowMs) {
+/** Returns the reports that have heat weight and whose geohash starts with `prefix`. */
+async function readWeightedReports(firestore, prefix, nowMs) {
   const isRecentlyReported = Filter.and(
     Filter.where('status', '==', 'resolved'),
     Filter.where('createdAt', '>', Timestamp.fromMillis(nowMs - HEAT_RETENTION_MS)),
   );
   const snapshot = await firestore
     .collection('reports')
-    .where('geohash', '>=', tileId)
-    .where('geohash', '<', `${tileId}~`)
+    .where('geohash', '>=', prefix)
+    .where('geohash', '<', `${prefix}~`)
     .where(Filter.or(Filter.where('status', '==', 'active'), isRecentlyReported))
     .orderBy('geohash')
     .orderBy('createdAt')
     .select('geohash', 'lat', 'lng', 'category', 'status', 'createdAt')
     .get();
-  const reports = snapshot.docs.map((document) => document.data());
-  await writeTile(firestore, tileId, { finerCells: reports.map(createReportCell), recountAt: getRecountTime(reports) });
+  return snapshot.docs.map((document) => document.data());
+}
+
+/** Returns `[{ subtileId, dueAtMs }]`: when the oldest resolved report of each subtile stops counting. */
+function scheduleRecounts(reports) {
+  const dueTimesMs = new Map();
+  for (const { geohash, createdAt } of reports.filter((report) => report.status === 'resolved')) {
+    const subtileId = getSubtileId(geohash);
+    dueTimesMs.set(
+      subtileId,
+      Math.min(dueTimesMs.get(subtileId) ?? Infinity, createdAt.toMillis() + HEAT_RETENTION_MS),
+    );
+  }
+  return Array.from(dueTimesMs, ([subtileId, dueAtMs]) => ({ subtileId, dueAtMs }));
+}
+
+/** Replaces the part of the finest tile `tileId` that lies in `subtileIds`, and keeps the rest. */
+async function recountFinestTile(firestore, { tileId, subtileIds, nowMs }) {
+  const prefixes = subtileIds.length > MAX_SUBTILE_QUERY_COUNT ? [tileId] : subtileIds;
+  const isKept = (geohash) => !prefixes.some((prefix) => geohash.startsWith(prefix));
+  const tile = await getTileReference(firestore, tileId).get();
+  const { cells = [], scheduledRecounts = [] } = tile.data() ?? {};
+  const reports = (await Promise.all(prefixes.map((prefix) => readWeightedReports(firestore, prefix, nowMs)))).flat();
+
+  const recounts = [...scheduledRecounts.filter(({ subtileId }) => isKept(subtileId)), ...scheduleRecounts(reports)];
+  const dueTimesMs = recounts.map((recount) => recount.dueAtMs);
+  await writeTile(tile.ref, {
+    finerCells: [...cells.filter(({ geohash }) => isKept(geohash)), ...reports.map(createReportCell)],
+    scheduledRecounts: recounts,
+    recountAt: recounts.length > 0 ? Timestamp.fromMillis(Math.min(...dueTimesMs)) : null,
+  });
 }
 
 async function sumChildTiles(firestore, tileId) {
   const children = await firestore.collection('heatmapTiles').where('parentId', '==', tileId).get();
-  await writeTile(firestore, tileId, { finerCells: children.docs.flatMap((child) => child.get('cells')) });
+  const finerCells = children.docs.flatMap((child) => child.get('cells'));
+  await writeTile(getTileReference(firestore, tileId), { finerCells });
 }
 
 async function sumAncestorTiles(firestore, tileIds) {
@@ -50,8 +84,14 @@ async function sumAncestorTiles(firestore, tileIds) {
   await sumAncestorTiles(firestore, parentIds);
 }
 
-/** Replaces the finest tiles `tileIds` with a count from `reports`, and each coarser tile above them with a new sum. */
-export async function recountTiles(firestore, tileIds, nowMs) {
-  await Promise.all(tileIds.map((tileId) => recountFinestTile(firestore, tileId, nowMs)));
+/** Recounts the distinct `changedSubtileIds` from `reports`, and replaces each coarser tile above them with a new sum. */
+export async function recountTiles(firestore, changedSubtileIds, nowMs) {
+  const tileIds = [...new Set(changedSubtileIds.map((subtileId) => subtileId.slice(0, TILE_PRECISIONS[0])))];
+  await Promise.all(
+    tileIds.map((tileId) => {
+      const subtileIds = changedSubtileIds.filter((subtileId) => subtileId.startsWith(tileId));
+      return recountFinestTile(firestore, { tileId, subtileIds, nowMs });
+    }),
+  );
   await sumAncestorTiles(firestore, tileIds);
 }

@@ -6,20 +6,23 @@ import { recountTiles } from './recountTiles.js';
 
 const PAGE_SIZE = 500;
 
-async function markAgeingTiles(firestore, nowMs) {
+async function markAgeingSubtiles(firestore, nowMs) {
   const query = firestore.collection('heatmapTiles').where('recountAt', '<=', Timestamp.fromMillis(nowMs));
-  for await (const tiles of readPages(query.select('recountAt'), PAGE_SIZE)) {
+  for await (const tiles of readPages(query.select('recountAt', 'scheduledRecounts'), PAGE_SIZE)) {
+    const dueRecounts = tiles
+      .flatMap((tile) => tile.get('scheduledRecounts'))
+      .filter(({ dueAtMs }) => dueAtMs <= nowMs);
     const batch = firestore.batch();
-    tiles.forEach((tile) => markHeatmapChange(batch, { firestore, geohash: tile.id }));
+    dueRecounts.forEach(({ subtileId }) => markHeatmapChange(batch, { firestore, geohash: subtileId }));
     await batch.commit();
   }
 }
 
 /** A change is deleted only after its tile and that tile's ancestors are written, so the next run repeats a failed one. */
 async function recountChangedTiles(firestore, nowMs) {
-  for await (const changes of readPages(firestore.collection('heatmapChanges').orderBy('tileId'), PAGE_SIZE)) {
-    const tileIds = [...new Set(changes.map((change) => change.get('tileId')))];
-    await recountTiles(firestore, tileIds, nowMs);
+  for await (const changes of readPages(firestore.collection('heatmapChanges').orderBy('subtileId'), PAGE_SIZE)) {
+    const subtileIds = [...new Set(changes.map((change) => change.get('subtileId')))];
+    await recountTiles(firestore, subtileIds, nowMs);
     const batch = firestore.batch();
     changes.forEach((change) => batch.delete(change.ref));
     await batch.commit();
@@ -32,7 +35,7 @@ export const updateHeatmap = defineScheduledJob({
   options: { maxInstances: 1, concurrency: 1, memory: '1GiB', timeoutSeconds: 280 },
   async handler({ firestore, clock }) {
     const nowMs = clock.getNowMs();
-    await markAgeingTiles(firestore, nowMs);
+    await markAgeingSubtiles(firestore, nowMs);
     await recountChangedTiles(firestore, nowMs);
   },
 });

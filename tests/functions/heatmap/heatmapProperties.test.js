@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { backend, callFunction, createTestUser, listDocuments } from '../../support/backend.js';
 import { submitTestReport } from '../../support/reports.js';
 
-// Pairs that share a cell, a tile, only a coarser tile, or nothing.
+// Pairs that share a cell, a subtile, a tile, only a coarser tile, or nothing.
 const COORDINATES = [
   { lat: 33.31, lng: 44.36 },
-  { lat: 33.3101, lng: 44.3601 },
-  { lat: 33.3, lng: 44.37 },
+  { lat: 33.3101, lng: 44.3599 },
+  { lat: 33.3103, lng: 44.358 },
+  { lat: 33.29, lng: 44.36 },
   { lat: 33.4, lng: 44.5 },
   { lat: -16.8, lng: 179.99 },
 ];

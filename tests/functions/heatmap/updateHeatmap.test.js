@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import ngeohash from 'ngeohash';
 import { backend, getDocument, listDocuments } from '../../support/backend.js';
 import { createTestReport, createTestReports } from '../../support/reports.js';
 
@@ -9,6 +10,11 @@ beforeEach(() => backend.clock.setNowMs(Date.now()));
 async function runJobAfter(durationMs) {
   backend.clock.advanceMs(durationMs);
   await backend.runJob('updateHeatmap');
+}
+
+function getCenter(geohash) {
+  const { latitude, longitude } = ngeohash.decode(geohash);
+  return { lat: latitude, lng: longitude };
 }
 
 async function getCells(report, tilePrecision = 5) {
@@ -65,6 +71,30 @@ it('keeps the weight of an active report after 90 days', async () => {
   await runJobAfter(2 * RETENTION_MS);
 
   expect(await getCells(report)).toHaveLength(1);
+});
+
+it('ages out a report after another subtile of its tile has been recounted', async () => {
+  await createTestReport({ ...getCenter('svzt30'), status: 'resolved' });
+  await backend.runJob('updateHeatmap');
+  const report = await createTestReport({ ...getCenter('svzt3z'), category: 'other' });
+  await backend.runJob('updateHeatmap');
+
+  await runJobAfter(RETENTION_MS);
+
+  expect(await getCells(report)).toMatchObject([{ weights: { other: 1 } }]);
+});
+
+it.each([
+  ['one subtile', '1'],
+  ['most subtiles', '123456789bcdefghjkmn'],
+])('keeps an earlier report counted once when the tile changes in %s', async (_description, suffixes) => {
+  const report = await createTestReport(getCenter('svzt30'));
+  await backend.runJob('updateHeatmap');
+  await createTestReports([...suffixes].map((suffix) => getCenter(`svzt3${suffix}`)));
+
+  await backend.runJob('updateHeatmap');
+
+  expect(await getCells(report, 1)).toMatchObject([{ weights: { pothole_crack: suffixes.length + 1 } }]);
 });
 
 it('counts each report once when its changes fill more than one page', async () => {
