@@ -4,7 +4,7 @@ import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
 import { getLocalizedText } from '../../functions/src/domain/coupons.js';
 import { CodeText } from '../rewards/CodeText.jsx';
 import { OfferPanel } from '../rewards/OfferPanel.jsx';
-import { REDEMPTION_STATUS_STYLES, RedemptionStatusBadge } from '../rewards/RedemptionStatusBadge.jsx';
+import { REDEMPTION_STATUS_STYLES } from '../rewards/RedemptionStatusBadge.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -24,10 +24,13 @@ export function CodeDetails({ redemption }) {
     { label: t('couponEditor.cost'), value: formatNumber(redemption.cost) },
   ].filter((detail) => detail.value);
 
+  const statusStyle = REDEMPTION_STATUS_STYLES[redemption.status];
   const codeWithStatus = (
     <>
-      <IconTile {...REDEMPTION_STATUS_STYLES[redemption.status]} size={76} />
-      <RedemptionStatusBadge status={redemption.status} />
+      <IconTile {...statusStyle} size={76} />
+      <Text aria-live="polite" variant="subheading" tone={statusStyle.tone} align="center">
+        {t(`redemption.status.${redemption.status}`)}
+      </Text>
       <CodeText code={redemption.code} />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COUPON_CATEGORIES } from '../../functions/src/domain/couponSchemas.js';
 import { POI_STYLES } from '../../utils/categoryStyles.js';
-import { Chip, ChipRow } from '../ui/Chip.jsx';
+import { Chip } from '../ui/Chip.jsx';
 import { FormTextField } from './FormTextField.jsx';
 
 /** The partner's name, and the category that selects the coupon's icon. */
@@ -11,7 +11,7 @@ export function CouponPartnerFields({ control }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'category' });
   return (
-    <View className="mt-1">
+    <View className="my-1 gap-3">
       <FormTextField
         control={control}
         name="partner"
@@ -19,7 +19,7 @@ export function CouponPartnerFields({ control }) {
         icon="storefront"
         autoCapitalize="words"
       />
-      <ChipRow className="-mx-5">
+      <View className="flex-row flex-wrap gap-2">
         {COUPON_CATEGORIES.map((category) => (
           <Chip
             key={category}
@@ -30,7 +30,7 @@ export function CouponPartnerFields({ control }) {
             onPress={() => field.onChange(category)}
           />
         ))}
-      </ChipRow>
+      </View>
     </View>
   );
 }
