@@ -19,13 +19,14 @@ export function Banner({
   return (
     <Surface
       onPress={onAction && (() => onAction())}
-      aria-live="polite"
       className="min-h-12 flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3.5 py-2.5"
       style={[{ borderColor: `${colors[tone]}55` }, isFloating && FLOATING_SHADOW]}
     >
       <Icon name={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
-        <Text variant="caption">{message}</Text>
+        <Text variant="caption" aria-live={tone === 'danger' ? 'polite' : undefined}>
+          {message}
+        </Text>
         {onAction && (
           <Text variant="chip" tone="accentText">
             {actionLabel}

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText } from 'react-native';
+import { AccessibilityInfo, Text as NativeText } from 'react-native';
 import { LANGUAGES } from '../../functions/src/domain/languages.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { getFontFamily } from './fonts.js';
@@ -31,21 +32,34 @@ function getTypography(variant, { isArabicScript, usesUppercase }) {
   // Letter spacing breaks the joins of Arabic script, whose marks also need a taller line.
   const arabicFontSize = Math.max(fontSize, MIN_ARABIC_FONT_SIZE);
   if (isArabicScript) return { ...font, fontSize: arabicFontSize, lineHeight: Math.round(arabicFontSize * 1.55) };
-  const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.15 : 1.35));
+  // In a line below 1.21 times the font size, iOS cuts the dots off Ä and İ.
+  const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.22 : 1.35));
   return { ...font, lineHeight, letterSpacing, textTransform: isUppercase && usesUppercase ? 'uppercase' : 'none' };
 }
 
-/** All text in the app. `tone` is a colour token; `className` is for layout only. */
+/**
+ * All text in the app. `tone` is a colour token; `className` is for layout only. With `aria-live`, which React Native's
+ * own Text ignores, screen readers announce the text when it appears or changes.
+ */
 export function Text({ variant = 'body', tone = 'text', align = 'start', className = '', style, children, ...props }) {
   const { colors } = useTheme();
   const { i18n } = useTranslation();
   const { isRtl, usesUppercase } = LANGUAGES.find((language) => language.locale === i18n.language);
-  const isArabicScript = isRtl || (typeof children === 'string' && ARABIC_LETTER.test(children));
+  const plainText = typeof children === 'string' ? children : '';
+  const isArabicScript = isRtl || ARABIC_LETTER.test(plainText);
+  const { lineHeight, ...fontStyle } = getTypography(variant, { isArabicScript, usesUppercase });
+  // Fitting does not scale `lineHeight`, so a frame that is a rounding error too low gives the smallest font size.
+  const lineStyle = !props.adjustsFontSizeToFit && { lineHeight };
+  const announcement = props['aria-live'] && plainText;
+
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   return (
     <NativeText
       className={`${ALIGN_CLASSES[align]} ${className}`}
-      style={[getTypography(variant, { isArabicScript, usesUppercase }), { color: colors[tone] }, style]}
+      style={[fontStyle, lineStyle, { color: colors[tone] }, style]}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale ?? 2}
       {...props}
     >
