@@ -16,7 +16,7 @@ const TONES = {
   points: { defaultIcon: 'star-four-points-circle', iconTone: 'points' },
 };
 
-function ToastBanner({ title, message, tone, icon, onPress }) {
+function ToastBanner({ title, message, tone, icon, onPress, isVisible }) {
   const { defaultIcon, iconTone } = TONES[tone];
 
   function handlePress() {
@@ -25,7 +25,7 @@ function ToastBanner({ title, message, tone, icon, onPress }) {
   }
 
   return (
-    <View className="w-full px-4">
+    <View aria-hidden={!isVisible} className="w-full px-4">
       <Row
         icon={icon ?? defaultIcon}
         iconTone={iconTone}
@@ -39,7 +39,9 @@ function ToastBanner({ title, message, tone, icon, onPress }) {
   );
 }
 
-const TOAST_CONFIG = { banner: ({ props }) => props.title && <ToastBanner {...props} /> };
+const TOAST_CONFIG = {
+  banner: ({ props, isVisible }) => props.title && <ToastBanner {...props} isVisible={isVisible} />,
+};
 
 /** Renders the toasts of `showToast`. */
 export function ToastHost() {

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenSheets } from '../../context/SheetContext.jsx';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
@@ -12,8 +12,13 @@ import { Touchable } from './Touchable.jsx';
 const HANDLE_HEIGHT = 28;
 const ESTIMATED_CONTENT_HEIGHT = 320;
 
+/** The backdrop has an English label and hint, so screen readers get the sheet's close button instead. */
 function renderBackdrop(backdropProps) {
-  return <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+  return (
+    <View aria-hidden pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
 }
 
 /**
@@ -53,44 +58,52 @@ export function Sheet({
   }, [isFocused, setOpenSheetCount]);
 
   return (
-    <BottomSheet
-      snapPoints={[height]}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      onClose={onClose}
-      topInset={insets.top}
-      keyboardBlurBehavior="restore"
-      // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
-      accessible={false}
-      handleComponent={null}
-      backgroundComponent={null}
-      backdropComponent={isModal ? renderBackdrop : undefined}
+    <View
+      accessibilityViewIsModal={isModal}
+      onAccessibilityEscape={() => onClose()}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
     >
-      <View
-        className="flex-1 rounded-t-[32px] border-t-[3px] bg-background"
-        style={{ borderColor: edgeColor ?? colors.accent }}
+      <BottomSheet
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        onClose={onClose}
+        topInset={insets.top}
+        // By default the sheet is one slider named "Bottom Sheet", which hides its controls from VoiceOver.
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        handleComponent={null}
+        backgroundComponent={null}
+        backdropComponent={isModal ? renderBackdrop : undefined}
       >
-        <Touchable
-          aria-label={t('common.close')}
-          onPress={() => onClose()}
-          hitSlop={12}
-          className="h-[25px] w-24 items-center justify-center self-center"
-        >
-          <View className="h-1 w-10 rounded-full bg-secondary/50" />
-        </Touchable>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-3 px-5 pb-1" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
         <View
-          className="gap-2.5 px-5 pt-2"
-          style={{ paddingBottom: insets.bottom + 12 }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          className="flex-1 rounded-t-[32px] border-t-[3px] bg-background"
+          style={{ borderColor: edgeColor ?? colors.accent }}
         >
-          {footer}
+          <Touchable
+            aria-label={t('common.close')}
+            onPress={() => onClose()}
+            hitSlop={12}
+            className="h-[25px] w-24 items-center justify-center self-center"
+          >
+            <View className="h-1 w-10 rounded-full bg-secondary/50" />
+          </Touchable>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-3 px-5 pb-1" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View
+            className="gap-2.5 px-5 pt-2"
+            style={{ paddingBottom: insets.bottom + 12 }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
         </View>
-      </View>
-    </BottomSheet>
+      </BottomSheet>
+    </View>
   );
 }

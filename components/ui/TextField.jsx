@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useLanguage } from '../../context/LanguageContext.jsx';
@@ -19,7 +18,7 @@ const INPUT_STYLE = {
 
 /**
  * A labelled input with its `error` or `hint` below it. Other props go to the TextInput.
- * `isLeftToRight` is for codes and addresses; `isInSheet` makes a `Sheet` move above the keyboard.
+ * `isLeftToRight` is for codes and addresses.
  */
 export function TextField({
   label,
@@ -29,7 +28,6 @@ export function TextField({
   icon,
   trailing,
   isLeftToRight,
-  isInSheet,
   className = '',
   style,
   onFocus,
@@ -39,7 +37,6 @@ export function TextField({
   const { colors } = useTheme();
   const isRtl = useLanguage().isRtl && !isLeftToRight;
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   const borderClass = isFocused ? 'border-accent' : 'border-border';
   // Unlike Text, TextInput treats `textAlign` as a physical side.
   const scriptStyle = { fontFamily: getFontFamily({ isArabicScript: isRtl }), textAlign: isRtl ? 'right' : 'left' };
@@ -65,7 +62,7 @@ export function TextField({
         className={`flex-row items-center gap-3 rounded-[18px] border-2 bg-card px-4 ${error ? 'border-danger' : borderClass}`}
       >
         {icon && <Icon name={icon} tone="secondary" />}
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.secondary}
           maxFontSizeMultiplier={2}
