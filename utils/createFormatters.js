@@ -68,7 +68,10 @@ export function createFormatters({ locale, isRtl }, t) {
    * detail in a script of the other direction is isolated, so that it does not reorder its neighbours.
    */
   function joinDetails(details) {
-    return details.filter(Boolean).map(isolateOppositeScript).join(t('format.separator'));
+    const text = details.filter(Boolean).map(isolateOppositeScript).join(t('format.separator'));
+    // Android takes a paragraph's direction from its first letter, even an isolated one.
+    const directionMark = isRtl ? '\u200f' : '\u200e';
+    return text.startsWith('\u2068') ? directionMark + text : text;
   }
 
   return {

@@ -46,5 +46,12 @@ it('formats a calendar date without shifting the day', async () => {
 });
 
 it('isolates an Arabic detail in an English list', async () => {
-  expect((await loadFormatters('en')).joinDetails(['النور', null, '240 m'])).toBe('\u2068النور\u2069 · 240 m');
+  expect((await loadFormatters('en')).joinDetails(['240 m', null, 'النور'])).toBe('240 m · \u2068النور\u2069');
+});
+
+it.each([
+  ['en', 'النور', '\u200e'],
+  ['ar', 'Shell', '\u200f'],
+])('keeps the direction of %s when the first detail is %s', async (language, detail, expectedMark) => {
+  expect((await loadFormatters(language)).joinDetails([detail])).toBe(`${expectedMark}\u2068${detail}\u2069`);
 });
