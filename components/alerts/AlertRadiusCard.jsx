@@ -59,14 +59,12 @@ export function AlertRadiusCard({ radiusM, onChange }) {
         thumbTintColor={colors.accent}
         style={{ height: 48 }}
       />
-      <View aria-hidden className="flex-row justify-between">
-        <Text variant="captionStrong" tone="secondary">
-          {formatDistance(MIN_ALERT_RADIUS_M)}
-        </Text>
-        <Text variant="captionStrong" tone="secondary">
-          {formatDistance(MAX_ALERT_RADIUS_M)}
-        </Text>
-      </View>
+      {/* On iOS the slider runs in the direction of the phone's language, not the app's, so its ends have no labels. */}
+      <Text
+        variant="captionStrong"
+        tone="secondary"
+        align="center"
+      >{`${formatDistance(MIN_ALERT_RADIUS_M)} – ${formatDistance(MAX_ALERT_RADIUS_M)}`}</Text>
       <Text variant="caption" tone="secondary" className="mt-3">
         {t('alerts.radiusHint', { distance: formatDistance(WARNING_DISTANCE_M) })}
       </Text>
