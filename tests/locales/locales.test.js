@@ -12,11 +12,10 @@ function loadMessages(code) {
   return new Map(flattenMessages(jest.requireActual(`../../locales/${code}.json`)));
 }
 
-/** A plural form may spell its number out, so `count` is not compared. */
+/** Lists the placeholders with their formats. A plural form may spell its number out, so `count` is left out. */
 function listPlaceholders(text) {
-  const names = Array.from(text.matchAll(/{{(\w+)/g), ([, name]) => name);
-  return [...new Set(names)]
-    .filter((name) => name !== 'count')
+  return [...new Set(text.match(/{{.+?}}/g))]
+    .filter((placeholder) => placeholder !== '{{count, number}}')
     .sort()
     .join();
 }
@@ -49,4 +48,10 @@ describe.each(LANGUAGES)('locale $code', ({ code, locale, isRtl }) => {
   it('has no middle dot in Arabic script, where it reads as the digit zero', () => {
     expect(listKeysWhere((text) => isRtl && text.includes('·'))).toEqual([]);
   });
+});
+
+it('has no Arabic yeh, kaf or ta marbuta in Sorani, which has its own letters', () => {
+  const texts = [...loadMessages('ku').values()];
+
+  expect(texts.filter((text) => /[\u064a\u0643\u0629]/.test(text))).toEqual([]);
 });
