@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { MAX_PHOTO_BYTES } from '../functions/src/domain/reports.js';
 
 /**
@@ -11,7 +11,7 @@ export function createFakeMedia({ baseUrl = 'https://media.agadar.test/photo' } 
   const getUrl = (path) => `${baseUrl}?path=${encodeURIComponent(path)}`;
 
   async function simulateRequest(methodName) {
-    await sleep(mediaStore.delayMs);
+    await delay(mediaStore.delayMs);
     if (mediaStore.shouldFail(methodName)) throw new Error(`Simulated failure of MediaStore.${methodName}`);
   }
 

@@ -7,6 +7,8 @@ import { seedUsers } from './users.js';
 
 /** Fills empty emulators. The seed goes through the real callables, so points, ledgers and counts agree. */
 export async function seedDatabase(dependencies) {
+  const users = await seedUsers(dependencies);
+
   /** Calls `functionName` as the user `uid`, with the server clock set `ageMs` into the past. */
   function callAsUser(uid, functionName, data, { ageMs = 0 } = {}) {
     const functions = createFunctions(() => ({ ...dependencies, clock: { getNowMs: () => Date.now() - ageMs } }));
@@ -14,7 +16,6 @@ export async function seedDatabase(dependencies) {
     return invokeCallable(functions[functionName], data, { uid, role });
   }
 
-  const users = await seedUsers(dependencies);
   const context = { ...users, dependencies, callAsUser };
   await seedReports(context);
   await seedModeration(context);

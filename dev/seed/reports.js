@@ -20,7 +20,7 @@ const CATEGORY_CYCLE = [
 ];
 const MIN_SPACING_M = 130;
 
-const getCyclic = (values, index) => values[index % values.length];
+const getCyclicItem = (values, index) => values[index % values.length];
 
 function listStreetPoints() {
   return createStreetFeatures()
@@ -31,7 +31,7 @@ function listStreetPoints() {
 }
 
 /** Returns street coordinates in order of distance from the centre, half of them on main roads. */
-function selectCoordinates(random) {
+function selectCoordinates(getRandom) {
   const streetPoints = listStreetPoints();
   const coordinates = [];
   for (let index = 0; index < REPORT_COUNT; index += 1) {
@@ -42,34 +42,36 @@ function selectCoordinates(random) {
       .map((point) => ({ ...point, distanceM: getDistanceM(SAMPLE_TOWN_CENTER, point) }))
       .filter(({ distanceM }) => distanceM > minDistanceM)
       .sort((first, second) => first.distanceM - second.distanceM);
-    const { lat, lng } = candidates[Math.floor(random() * 4)];
+    const { lat, lng } = candidates[Math.floor(getRandom() * 4)];
     coordinates.push({ lat, lng });
   }
   return coordinates;
 }
 
 /** Most reports are recent, and those of an expiring category have at least 3 hours left. */
-function selectAgeMs(category, index, random) {
+function selectAgeMs(category, index, getRandom) {
   const minAgeMs = 25 * millisecondsInMinute;
-  if (getExpiresAtMs(category, 0) !== null) return minAgeMs + Math.round(random() * 2.5 * millisecondsInHour);
-  return minAgeMs + Math.round(random() ** 3 * Math.min(index, 30) * millisecondsInDay);
+  if (getExpiresAtMs(category, 0) !== null) return minAgeMs + Math.round(getRandom() * 2.5 * millisecondsInHour);
+  return minAgeMs + Math.round(getRandom() ** 3 * Math.min(index, 30) * millisecondsInDay);
 }
 
 function planReports({ driverUid, memberUids }) {
-  const random = seedrandom('sample reports');
-  return selectCoordinates(random).map((coordinate, index) => {
-    const category = getCyclic(CATEGORY_CYCLE, index);
+  const getRandom = seedrandom('sample reports');
+  return selectCoordinates(getRandom).map((coordinate, index) => {
+    const category = getCyclicItem(CATEGORY_CYCLE, index);
     const isByDriver = index % 4 === 3;
     // Squaring favours the first members, which spreads the leaderboard.
-    const authorUid = isByDriver ? driverUid : memberUids[Math.floor(random() ** 2 * memberUids.length)];
-    const confirmCount = isByDriver ? DRIVER_CONFIRM_COUNTS[(index - 3) / 4] : getCyclic(MEMBER_CONFIRM_COUNTS, index);
-    const photoCount = index < 8 || index % 9 === 0 ? getCyclic([2, 1, 1, 1, 1], index) : 0;
-    const note = index % 3 === 2 && index > 8 ? null : getCyclic(REPORT_NOTES[category], index);
+    const authorUid = isByDriver ? driverUid : memberUids[Math.floor(getRandom() ** 2 * memberUids.length)];
+    const confirmCount = isByDriver
+      ? DRIVER_CONFIRM_COUNTS[(index - 3) / 4]
+      : getCyclicItem(MEMBER_CONFIRM_COUNTS, index);
+    const photoCount = index < 8 || index % 9 === 0 ? getCyclicItem([2, 1, 1, 1, 1], index) : 0;
+    const note = index % 3 === 2 && index > 8 ? null : getCyclicItem(REPORT_NOTES[category], index);
     return {
       submission: { reportId: `seed-report-${index}`, category, ...coordinate, note, photoCount },
       authorUid,
       confirmerUids: memberUids.filter((uid) => uid !== authorUid).slice(0, confirmCount),
-      ageMs: selectAgeMs(category, index, random),
+      ageMs: selectAgeMs(category, index, getRandom),
     };
   });
 }

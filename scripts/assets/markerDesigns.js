@@ -4,15 +4,15 @@ import { THEME_COLORS } from '../../utils/theme.js';
 
 // A design is `{ size, anchor, shapes, labels }` in points: SVG shapes on a square canvas, under icon or text labels.
 
-const { accent: ACCENT, text: INK, white: WHITE } = THEME_COLORS.light;
+const { accent: ACCENT_COLOR, text: TEXT_COLOR, white: WHITE } = THEME_COLORS.light;
 const PARTNER_AMBER = '#fbbf24';
-const POI_INK = '#334155';
+const POI_ICON_COLOR = '#334155';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Google Maps uses the image as the touch target, so small markers are drawn on a canvas of this size. */
 const MIN_CANVAS_SIZE = 48;
 const SHADOW_MARGIN = 6;
 
-function createTeardrop({ color, icon, radius }) {
+function createPin({ color, icon, radius }) {
   const size = Math.ceil(radius * (1 + Math.SQRT2)) + 2 * SHADOW_MARGIN;
   const [x, y] = [size / 2, radius + SHADOW_MARGIN - 2];
   const tipY = y + radius * Math.SQRT2;
@@ -30,7 +30,7 @@ function addPendingBadge(design) {
   const [x, y] = [design.size - 11, 11];
   return {
     ...design,
-    shapes: `<g opacity="0.75">${design.shapes}</g><circle cx="${x}" cy="${y}" r="9" fill="${INK}" stroke="${WHITE}" stroke-width="1.5"/>`,
+    shapes: `<g opacity="0.75">${design.shapes}</g><circle cx="${x}" cy="${y}" r="9" fill="${TEXT_COLOR}" stroke="${WHITE}" stroke-width="1.5"/>`,
     labels: [...design.labels, { icon: 'clock-outline', color: WHITE, fontSize: 13, x, y }],
   };
 }
@@ -58,7 +58,7 @@ function createPoi({ icon }, category) {
   const isPartner = category === 'partner';
   return createCenteredDesign({
     shapes: drawSquare({ side: 28, fill: isPartner ? PARTNER_AMBER : WHITE }),
-    label: { icon, color: isPartner ? INK : POI_INK, fontSize: 18 },
+    label: { icon, color: isPartner ? TEXT_COLOR : POI_ICON_COLOR, fontSize: 18 },
   });
 }
 
@@ -66,15 +66,15 @@ function createSelectedPoi({ icon }, category) {
   const isPartner = category === 'partner';
   return createCenteredDesign({
     size: 56,
-    shapes: drawSquare({ side: 40, fill: isPartner ? PARTNER_AMBER : ACCENT, stroke: WHITE }),
-    label: { icon, color: isPartner ? INK : WHITE, fontSize: 24 },
+    shapes: drawSquare({ side: 40, fill: isPartner ? PARTNER_AMBER : ACCENT_COLOR, stroke: WHITE }),
+    label: { icon, color: isPartner ? TEXT_COLOR : WHITE, fontSize: 24 },
   });
 }
 
 function createHazardCluster({ label }) {
   return createCenteredDesign({
     size: 60,
-    shapes: drawDisc({ radius: 17 + 1.5 * label.length, fill: INK }),
+    shapes: drawDisc({ radius: 17 + 1.5 * label.length, fill: TEXT_COLOR }),
     label: { text: label, color: WHITE, fontSize: 15 },
   });
 }
@@ -82,7 +82,7 @@ function createHazardCluster({ label }) {
 function createPoiCluster({ label }) {
   return createCenteredDesign({
     shapes: drawSquare({ side: 28, fill: '#cbd5e1', offset: 3.5 }) + drawSquare({ side: 28, fill: WHITE }),
-    label: { text: label, color: POI_INK, fontSize: 15.5 - 1.3 * label.length },
+    label: { text: label, color: POI_ICON_COLOR, fontSize: 15.5 - 1.3 * label.length },
   });
 }
 
@@ -94,18 +94,18 @@ const bucketsByMinCount = Object.fromEntries(CLUSTER_BUCKETS.map((bucket) => [bu
 
 /** Every marker design, by group and name. `MARKER_IMAGES` has the same structure. */
 export const MARKER_DESIGNS = {
-  hazard: mapValues(HAZARD_STYLES, (style) => createTeardrop({ ...style, radius: 18 })),
-  selectedHazard: mapValues(HAZARD_STYLES, (style) => createTeardrop({ ...style, radius: 24 })),
-  pendingHazard: mapValues(HAZARD_STYLES, (style) => addPendingBadge(createTeardrop({ ...style, radius: 18 }))),
+  hazard: mapValues(HAZARD_STYLES, (style) => createPin({ ...style, radius: 18 })),
+  selectedHazard: mapValues(HAZARD_STYLES, (style) => createPin({ ...style, radius: 24 })),
+  pendingHazard: mapValues(HAZARD_STYLES, (style) => addPendingBadge(createPin({ ...style, radius: 18 }))),
   hazardCluster: mapValues(bucketsByMinCount, createHazardCluster),
   poi: mapValues(POI_STYLES, createPoi),
   selectedPoi: mapValues(POI_STYLES, createSelectedPoi),
   poiCluster: mapValues(bucketsByMinCount, createPoiCluster),
   location: {
-    pin: createTeardrop({ color: ACCENT, icon: 'record', radius: 20 }),
-    origin: createCenteredDesign({ shapes: drawDisc({ radius: 8, fill: WHITE, stroke: INK, strokeWidth: 5 }) }),
+    pin: createPin({ color: ACCENT_COLOR, icon: 'record', radius: 20 }),
+    origin: createCenteredDesign({ shapes: drawDisc({ radius: 8, fill: WHITE, stroke: TEXT_COLOR, strokeWidth: 5 }) }),
     position: createCenteredDesign({
-      shapes: `<circle r="24" fill="${ACCENT}" opacity="0.2"/>${drawDisc({ radius: 8.5, fill: ACCENT })}`,
+      shapes: `<circle r="24" fill="${ACCENT_COLOR}" opacity="0.2"/>${drawDisc({ radius: 8.5, fill: ACCENT_COLOR })}`,
     }),
   },
 };

@@ -1,6 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
+import { groupByKey, sortByValue } from '../../functions/src/core/collections.js';
 import { getDistanceM } from '../../functions/src/domain/geometry.js';
-import { groupByKey, sortByValue } from '../../functions/src/geo/collections.js';
 import { getDefaultAreaRadiusM, getLandmarkProminence, getPoiCategory } from './classifyFeature.js';
 import { mergeNodesIntoOutlines } from './mergeFeatures.js';
 import {
@@ -37,14 +37,19 @@ function getTimeZone({ center }) {
   return lookUpTimeZone(center.lat, center.lng);
 }
 
+function findMostFrequentCountryCode(features) {
+  const featuresByCode = groupByKey(features, ({ tags }) => tags['addr:country'].toLowerCase());
+  return sortByValue([...featuresByCode.keys()], (code) => featuresByCode.get(code).length).at(-1);
+}
+
 /** Returns each time zone's most frequent `addr:country`. It selects the public holidays of opening hours. */
 export function findCountryCodesByTimeZone(features) {
   const taggedFeatures = features.filter(({ tags }) => /^[a-z]{2}$/i.test(tags['addr:country'] ?? ''));
-  const entries = [...groupByKey(taggedFeatures, getTimeZone)].map(([timeZone, zoneFeatures]) => {
-    const featuresByCountry = groupByKey(zoneFeatures, ({ tags }) => tags['addr:country'].toLowerCase());
-    return [timeZone, sortByValue([...featuresByCountry.keys()], (code) => featuresByCountry.get(code).length).at(-1)];
-  });
-  return new Map(entries);
+  const countryCodesByTimeZone = new Map();
+  for (const [timeZone, zoneFeatures] of groupByKey(taggedFeatures, getTimeZone)) {
+    countryCodesByTimeZone.set(timeZone, findMostFrequentCountryCode(zoneFeatures));
+  }
+  return countryCodesByTimeZone;
 }
 
 export function buildAreas(features) {

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
+import { groupByKey } from '../../functions/src/core/collections.js';
 import { createAddressIndex } from '../../functions/src/geo/addresses/addressIndex.js';
-import { groupByKey } from '../../functions/src/geo/collections.js';
 import { REGION_FORMAT_VERSION, writeRegionFile } from '../../functions/src/geo/regions/regionFiles.js';
 import { buildTermIndex } from '../../functions/src/geo/search/candidateIndex.js';
 import { createDocumentStore } from '../../functions/src/geo/search/searchDocuments.js';
@@ -64,6 +64,7 @@ export function buildGazetteer(osmFeatures) {
 
 export async function writeGazetteer(regionDirectory, gazetteer) {
   await mkdir(regionDirectory, { recursive: true });
-  for (const [fileName, content] of Object.entries(gazetteer))
+  for (const [fileName, content] of Object.entries(gazetteer)) {
     await writeRegionFile(regionDirectory, fileName, content);
+  }
 }

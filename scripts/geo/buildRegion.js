@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { sumValues } from '../../functions/src/core/collections.js';
 import { isRegionDirectory } from '../../functions/src/geo/regions/regionFiles.js';
 import { buildGazetteer, isGazetteerFeature, writeGazetteer } from './buildGazetteer.js';
 import { buildRoadGraph } from './buildRoadGraph.js';
@@ -25,8 +26,9 @@ async function writeRegion(extractPath, regionDirectory, onProgress) {
   onProgress('Building the gazetteer');
   const gazetteer = buildGazetteer(features);
   // Ways follow nodes, so a file that is cut off between two blocks can parse and still lack them.
-  if (gazetteer.region.coveragePoints.length === 0)
+  if (gazetteer.region.coveragePoints.length === 0) {
     throw new Error(`${extractPath} has no roads: it is empty or truncated`);
+  }
   await writeGazetteer(regionDirectory, gazetteer);
 
   onProgress('Building the road graph');
@@ -37,7 +39,7 @@ async function writeRegion(extractPath, regionDirectory, onProgress) {
 function countEntries({ streets, areas, pois, landmarks }) {
   return {
     streets: streets.length,
-    houses: streets.reduce((count, street) => count + street.houses.length, 0),
+    houses: sumValues(streets.map((street) => street.houses.length)),
     areas: areas.length,
     pois: pois.length,
     landmarks: landmarks.length,

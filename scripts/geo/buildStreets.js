@@ -1,6 +1,7 @@
-import { groupByKey, sortByValue } from '../../functions/src/geo/collections.js';
-import { joinWords, tokenize } from '../../functions/src/geo/search/tokenize.js';
-import { createBoxIndex, expandBox } from '../../functions/src/geo/shapes.js';
+import { groupByKey, sortByValue } from '../../functions/src/core/collections.js';
+import { joinWords, tokenizeText } from '../../functions/src/geo/search/tokenize.js';
+import { expandBox } from '../../functions/src/geo/shapes.js';
+import { createBoxIndex } from '../../functions/src/geo/spatialIndexes.js';
 import { isPath } from './classifyFeature.js';
 import { getCentralCoordinate } from './featureGeometry.js';
 import { readAliases, readHouseNumber, readNames, readPostalNames, readRoadName, readStreetName } from './readTags.js';
@@ -51,6 +52,6 @@ export function buildStreets({ roads, houses }) {
     ...roads.map((road) => ({ ...road, isRoad: true, streetName: readRoadName(road.tags) })),
     ...houses.map((house) => ({ ...house, isRoad: false, streetName: readStreetName(house.tags) })),
   ].filter(({ streetName }) => streetName);
-  const membersByName = groupByKey(members, ({ streetName }) => joinWords(tokenize(streetName)));
+  const membersByName = groupByKey(members, ({ streetName }) => joinWords(tokenizeText(streetName)));
   return [...membersByName.values()].flatMap(splitIntoClusters).map(createStreet);
 }

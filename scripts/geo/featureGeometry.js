@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import { groupByKey, sortByValue } from '../../functions/src/geo/collections.js';
+import { groupByKey, sortByValue } from '../../functions/src/core/collections.js';
 import { getBoundingBox } from '../../functions/src/geo/shapes.js';
 
 /** Six decimal places resolve 0.1 m. */

@@ -1,9 +1,10 @@
-import { tokenize } from '../../functions/src/geo/search/tokenize.js';
-import { createBoxIndex, isInsideOutline } from '../../functions/src/geo/shapes.js';
+import { tokenizeText } from '../../functions/src/geo/search/tokenize.js';
+import { isInsideOutline } from '../../functions/src/geo/shapes.js';
+import { createBoxIndex } from '../../functions/src/geo/spatialIndexes.js';
 import { readNames } from './readTags.js';
 
 function listNameKeys({ tags }) {
-  return Object.values(readNames(tags) ?? {}).map((name) => tokenize(name).join(''));
+  return Object.values(readNames(tags) ?? {}).map((name) => tokenizeText(name).join(''));
 }
 
 function haveConflictingNames(first, second) {

@@ -3,12 +3,14 @@ import { LANGUAGE_CODES } from '../../functions/src/domain/languages.js';
 import { normalizeDigits, removeDirectionMarks } from '../../functions/src/domain/text.js';
 import { isArabicScript } from '../../functions/src/geo/names.js';
 
+const TRANSLATED_ALIAS_KEYS = ['alt_name', 'official_name', 'short_name', 'loc_name', 'old_name'];
+const LANGUAGE_SUFFIXES = ['', ...LANGUAGE_CODES.map((language) => `:${language}`), ':ckb'];
 const ALIAS_KEYS = [
-  ...['alt_name', 'official_name', 'short_name', 'loc_name', 'old_name'].flatMap((key) => [
-    key,
-    ...[...LANGUAGE_CODES, 'ckb'].map((language) => `${key}:${language}`),
-  ]),
-  ...['int_name', 'name:ku', 'name:ar-Latn', 'brand'],
+  ...TRANSLATED_ALIAS_KEYS.flatMap((key) => LANGUAGE_SUFFIXES.map((suffix) => key + suffix)),
+  'int_name',
+  'name:ku',
+  'name:ar-Latn',
+  'brand',
 ];
 /** Mappers also put descriptions and phone numbers in this tag: text without digits, words, or long numbers. */
 const INVALID_HOUSE_NUMBER = /^\D*$|\p{L}{2}|\d{6}/u;

@@ -64,10 +64,10 @@ function findReachablePoints(startPoints, blocks) {
 }
 
 function createResidentialStreets(mainRoadPoints) {
-  const random = seedrandom('sample town');
+  const getRandom = seedrandom('sample town');
   const mainRoadKeys = new Set(mainRoadPoints.map(String));
   const isBuilt = ([, midpoint]) =>
-    isBuiltUp(midpoint) && !mainRoadKeys.has(String(midpoint)) && random() > OMITTED_BLOCK_RATIO;
+    isBuiltUp(midpoint) && !mainRoadKeys.has(String(midpoint)) && getRandom() > OMITTED_BLOCK_RATIO;
   const blockLists = listResidentialPaths().map((points) => splitIntoBlocks(points).filter(isBuilt));
   const reachableKeys = findReachablePoints(mainRoadPoints, blockLists.flat());
   const streetNames = readTable('streetNames.json');

@@ -1,6 +1,6 @@
 import { deleteAuthAccount } from '../auth/authAccounts.js';
+import { readPages, writeBatch } from '../core/paging.js';
 import { DELETED_AUTHOR_ID } from '../domain/reports.js';
-import { readPages } from '../maintenance/readPages.js';
 import { anonymizeUserReports } from '../reports/anonymizeUserReports.js';
 import { createUserRecordQueries } from './userRecords.js';
 
@@ -8,9 +8,7 @@ const BATCH_SIZE = 400;
 
 async function writeInBatches(query, addWrite) {
   for await (const documents of readPages(query, BATCH_SIZE)) {
-    const batch = query.firestore.batch();
-    documents.forEach((document) => addWrite(batch, document.ref));
-    await batch.commit();
+    await writeBatch(query.firestore, documents, addWrite);
   }
 }
 
@@ -19,9 +17,9 @@ async function eraseUserRecords(user, dependencies) {
   const { reports, photoUploads, moderationLog, ...erasedQueries } = createUserRecordQueries(user, dependencies);
 
   await anonymizeUserReports(user.uid, dependencies);
-  await writeInBatches(moderationLog, (batch, reference) => batch.update(reference, { userId: DELETED_AUTHOR_ID }));
+  await writeInBatches(moderationLog, (batch, { ref }) => batch.update(ref, { userId: DELETED_AUTHOR_ID }));
   for (const query of Object.values(erasedQueries)) {
-    await writeInBatches(query, (batch, reference) => batch.delete(reference));
+    await writeInBatches(query, (batch, { ref }) => batch.delete(ref));
   }
 }
 

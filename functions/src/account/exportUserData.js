@@ -22,6 +22,13 @@ async function readPage(query, lastDocumentId) {
   return snapshot.docs.map((document) => serializeDocument(document.id, document.data()));
 }
 
+/** `pages` holds `[collectionName, records]`. Returns `null` when no collection filled its page. */
+function getNextCursor(pages) {
+  const fullPages = pages.filter(([, records]) => records.length === PAGE_SIZE);
+  if (fullPages.length === 0) return null;
+  return Object.fromEntries(fullPages.map(([name, records]) => [name, records.at(-1).id]));
+}
+
 /** Returns the profile and one page of `records` by collection. Pass `nextCursor` as `cursor` until it is `null`. */
 export const exportUserData = defineCallable({
   access: 'user',
@@ -35,14 +42,10 @@ export const exportUserData = defineCallable({
         .filter(([name]) => !cursor || name in cursor)
         .map(async ([name, query]) => [name, await readPage(query, cursor?.[name])]),
     );
-    const cursorEntries = pages
-      .filter(([, records]) => records.length === PAGE_SIZE)
-      .map(([name, records]) => [name, records.at(-1).id]);
-
     return {
       profile: serializeDocument(uid, { email, signInTimes, ...user }),
       records: Object.fromEntries(pages),
-      nextCursor: cursorEntries.length > 0 ? Object.fromEntries(cursorEntries) : null,
+      nextCursor: getNextCursor(pages),
     };
   },
 });

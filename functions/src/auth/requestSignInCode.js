@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { sortByValue } from '../core/collections.js';
 import { defineCallable } from '../core/definitions.js';
 import { createRefusal } from '../core/refusals.js';
 import { runTransaction } from '../core/runTransaction.js';
@@ -19,11 +20,8 @@ function storeChallenge(challenge, dependencies) {
   const { firestore, signInCodeSecret } = dependencies;
   return runTransaction(firestore, async (transaction) => {
     const limits = await readSendLimits(transaction, challenge, dependencies);
-    const retryAfterMs = Math.max(...limits.map((limit) => limit.retryAfterMs));
-    if (retryAfterMs > 0) {
-      const message = `The send limit of email or of the IP address resets in ${retryAfterMs} ms`;
-      return createRefusal('resource-exhausted', 'rate_limited', message, { retryAfterMs });
-    }
+    const { refusal } = sortByValue(limits, (limit) => limit.retryAfterMs).at(-1);
+    if (refusal) return refusal;
 
     limits.forEach((limit) => limit.recordEvent());
     transaction.create(firestore.collection('signInCodes').doc(challenge.challengeId), {

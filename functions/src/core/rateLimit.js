@@ -1,13 +1,21 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { createRefusal } from './refusals.js';
+
+function createLimitRefusal({ name, maxEventCount, windowMs, refusalReason = 'rate_limited' }, retryAfterMs) {
+  const message = `The rate limit "${name}" allows ${maxEventCount} events in ${windowMs} ms`;
+  return createRefusal('resource-exhausted', refusalReason, message, { retryAfterMs });
+}
 
 /**
- * Reads the rolling-window limit `name` of `subject` (a uid or a keyed hash) in `transaction`.
- * `retryAfterMs` is 0 while another event is allowed. `recordEvent` and `removeEvent` write in the same transaction.
+ * Reads the rolling-window limit `name` of `subject` (a uid or a keyed hash) in `transaction`. While another event is
+ * allowed, `retryAfterMs` is 0 and `refusal` is null. `recordEvent` and `removeEvent` write in the same transaction.
  */
-export async function readRateLimit(transaction, { firestore, name, subject, maxEventCount, windowMs, nowMs }) {
+export async function readRateLimit(transaction, { firestore, subject, nowMs, ...limit }) {
+  const { name, maxEventCount, windowMs } = limit;
   const reference = firestore.collection('rateLimits').doc(`${name}_${subject}`);
   const snapshot = await transaction.get(reference);
   const eventTimesMs = (snapshot.get('eventTimesMs') ?? []).filter((timeMs) => timeMs > nowMs - windowMs);
+  const retryAfterMs = eventTimesMs.length < maxEventCount ? 0 : Math.min(...eventTimesMs) + windowMs - nowMs;
 
   function writeEventTimes(timesMs) {
     transaction.set(reference, {
@@ -19,8 +27,8 @@ export async function readRateLimit(transaction, { firestore, name, subject, max
   }
 
   return {
-    retryAfterMs: eventTimesMs.length < maxEventCount ? 0 : Math.min(...eventTimesMs) + windowMs - nowMs,
-    eventTimesMs,
+    retryAfterMs,
+    refusal: retryAfterMs > 0 ? createLimitRefusal(limit, retryAfterMs) : null,
     recordEvent() {
       writeEventTimes([...eventTimesMs, nowMs]);
     },

@@ -5,7 +5,7 @@ import { coordinateSchema, languageSchema } from './commonSchemas.js';
 export const MAX_SEARCH_QUERY_LENGTH = 120;
 export const MAX_SEARCH_RESULT_COUNT = 10;
 /** The largest height and width of the bounds of one `findPois` request. */
-export const MAX_POI_BOUNDS_SPAN_DEGREES = 0.1;
+const MAX_POI_BOUNDS_SPAN_DEGREES = 0.1;
 export const MAX_POI_COUNT = 300;
 export const MAX_NEAREST_POI_COUNT = 30;
 

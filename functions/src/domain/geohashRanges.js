@@ -26,19 +26,22 @@ function getCellInterval(cell, bitDepth) {
   return { first: cell * cellSize, last: (cell + 1) * cellSize - 1 };
 }
 
-/** Splits the sorted `intervals` at their largest gaps, which minimises the area that the ranges add to them. */
+/** Returns the ascending indexes of the intervals that follow the `gapCount` largest gaps in the sorted `intervals`. */
+function findLargestGapIndexes(intervals, gapCount) {
+  const gaps = [];
+  for (let index = 1; index < intervals.length; index += 1) {
+    const size = intervals[index].first - intervals[index - 1].last - 1;
+    if (size > 0) gaps.push({ index, size });
+  }
+  const largestGaps = gaps.sort((a, b) => b.size - a.size).slice(0, gapCount);
+  return largestGaps.map(({ index }) => index).sort((a, b) => a - b);
+}
+
+/** Splits the intervals into ranges at their largest gaps, which minimises the area that the ranges add to them. */
 function mergeIntervals(unsortedIntervals, maxRangeCount) {
   if (unsortedIntervals.length === 0) return [];
   const intervals = [...unsortedIntervals].sort((a, b) => a.first - b.first);
-  const splitIndexes = intervals
-    .slice(1)
-    .map(({ first }, previousIndex) => ({ index: previousIndex + 1, gap: first - intervals[previousIndex].last - 1 }))
-    .filter(({ gap }) => gap > 0)
-    .sort((a, b) => b.gap - a.gap)
-    .slice(0, maxRangeCount - 1)
-    .map(({ index }) => index)
-    .sort((a, b) => a - b);
-
+  const splitIndexes = findLargestGapIndexes(intervals, maxRangeCount - 1);
   const endIndexes = [...splitIndexes, intervals.length];
   return [0, ...splitIndexes].map((startIndex, rangeIndex) => ({
     start: formatGeohash(intervals[startIndex].first),

@@ -9,7 +9,12 @@ export const MAX_PHOTO_COUNT = 4;
 export const MAX_PHOTO_EDGE_PX = 1280;
 /** A photo is stored in one Firestore document, which holds at most 1 MiB. */
 export const MAX_PHOTO_BYTES = 900 * 1024;
-export const REPORT_RATE_LIMIT = { name: 'reports', maxEventCount: 20, windowMs: millisecondsInDay };
+export const REPORT_RATE_LIMIT = {
+  name: 'reports',
+  maxEventCount: 20,
+  windowMs: millisecondsInDay,
+  refusalReason: 'daily_limit_reached',
+};
 /** Allows every photo of a day's reports to be uploaded twice, since a lost response repeats an upload. */
 export const PHOTO_RATE_LIMIT = {
   name: 'photos',

@@ -1,9 +1,9 @@
+import { removeDuplicates, sortByValue } from '../core/collections.js';
 import { createRefusal } from '../core/refusals.js';
 import { getDistanceM } from '../domain/geometry.js';
 import { MAX_NEAREST_POI_COUNT } from '../domain/geoSchemas.js';
 import { DEFAULT_LANGUAGE_CODE } from '../domain/languages.js';
 import { formatAddress } from './addresses/formatAddress.js';
-import { removeDuplicates, sortByValue } from './collections.js';
 import { createLazyLoader } from './regions/lazyLoader.js';
 import { listRegionDirectories } from './regions/regionFiles.js';
 import { selectResults } from './search/rankMatches.js';

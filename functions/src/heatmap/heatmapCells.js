@@ -1,8 +1,5 @@
+import { groupByKey, sumValues } from '../core/collections.js';
 import { CELL_PRECISION_OFFSET, getHeatWeight } from '../domain/heatmap.js';
-
-function sum(values) {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function sumByCategory(records) {
   const totals = {};
@@ -12,8 +9,9 @@ function sumByCategory(records) {
 
 /** The merged cell lies at the weighted centroid, so the heat follows the roads and not the geohash grid. */
 function mergeCells(geohash, cells) {
-  const cellWeights = cells.map((cell) => sum(Object.values(cell.weights)));
-  const getWeightedMean = (axis) => sum(cells.map((cell, index) => cell[axis] * cellWeights[index])) / sum(cellWeights);
+  const cellWeights = cells.map((cell) => sumValues(Object.values(cell.weights)));
+  const getWeightedMean = (axis) =>
+    sumValues(cells.map((cell, index) => cell[axis] * cellWeights[index])) / sumValues(cellWeights);
   return {
     geohash,
     lat: getWeightedMean('lat'),
@@ -30,11 +28,7 @@ export function createReportCell({ geohash, lat, lng, category, status }) {
 
 /** Sums `finerCells`, which come from reports or from child tiles, into the cells of the tile `tileId`. */
 export function aggregateCells(tileId, finerCells) {
-  const cellsByGeohash = {};
-  for (const cell of finerCells) {
-    const geohash = cell.geohash.slice(0, tileId.length + CELL_PRECISION_OFFSET);
-    cellsByGeohash[geohash] ??= [];
-    cellsByGeohash[geohash].push(cell);
-  }
-  return Object.entries(cellsByGeohash).map(([geohash, cells]) => mergeCells(geohash, cells));
+  const cellPrecision = tileId.length + CELL_PRECISION_OFFSET;
+  const cellsByGeohash = groupByKey(finerCells, (cell) => cell.geohash.slice(0, cellPrecision));
+  return Array.from(cellsByGeohash, ([geohash, cells]) => mergeCells(geohash, cells));
 }

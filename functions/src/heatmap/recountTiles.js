@@ -1,4 +1,5 @@
 import { Filter, Timestamp } from 'firebase-admin/firestore';
+import { groupByKey, sortByValue } from '../core/collections.js';
 import { HEAT_RETENTION_MS, TILE_PRECISIONS } from '../domain/heatmap.js';
 import { aggregateCells, createReportCell } from './heatmapCells.js';
 import { getSubtileId } from './markHeatmapChange.js';
@@ -43,15 +44,12 @@ async function readWeightedReports(firestore, prefix, nowMs) {
 
 /** Returns `[{ subtileId, dueAtMs }]`: when the oldest resolved report of each subtile stops counting. */
 function scheduleRecounts(reports) {
-  const dueTimesMs = new Map();
-  for (const { geohash, createdAt } of reports.filter((report) => report.status === 'resolved')) {
-    const subtileId = getSubtileId(geohash);
-    dueTimesMs.set(
-      subtileId,
-      Math.min(dueTimesMs.get(subtileId) ?? Infinity, createdAt.toMillis() + HEAT_RETENTION_MS),
-    );
-  }
-  return Array.from(dueTimesMs, ([subtileId, dueAtMs]) => ({ subtileId, dueAtMs }));
+  const resolvedReports = reports.filter((report) => report.status === 'resolved');
+  const reportsBySubtileId = groupByKey(resolvedReports, (report) => getSubtileId(report.geohash));
+  return Array.from(reportsBySubtileId, ([subtileId, subtileReports]) => {
+    const [oldestReport] = sortByValue(subtileReports, (report) => report.createdAt.toMillis());
+    return { subtileId, dueAtMs: oldestReport.createdAt.toMillis() + HEAT_RETENTION_MS };
+  });
 }
 
 /** Replaces the part of the finest tile `tileId` that lies in `subtileIds`, and keeps the rest. */
@@ -86,12 +84,11 @@ async function sumAncestorTiles(firestore, tileIds) {
 
 /** Recounts the distinct `changedSubtileIds` from `reports`, and replaces each coarser tile above them with a new sum. */
 export async function recountTiles(firestore, changedSubtileIds, nowMs) {
-  const tileIds = [...new Set(changedSubtileIds.map((subtileId) => subtileId.slice(0, TILE_PRECISIONS[0])))];
+  const subtileIdsByTileId = groupByKey(changedSubtileIds, (subtileId) => subtileId.slice(0, TILE_PRECISIONS[0]));
   await Promise.all(
-    tileIds.map((tileId) => {
-      const subtileIds = changedSubtileIds.filter((subtileId) => subtileId.startsWith(tileId));
-      return recountFinestTile(firestore, { tileId, subtileIds, nowMs });
-    }),
+    Array.from(subtileIdsByTileId, ([tileId, subtileIds]) =>
+      recountFinestTile(firestore, { tileId, subtileIds, nowMs }),
+    ),
   );
-  await sumAncestorTiles(firestore, tileIds);
+  await sumAncestorTiles(firestore, [...subtileIdsByTileId.keys()]);
 }

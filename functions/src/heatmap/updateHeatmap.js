@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { defineScheduledJob } from '../core/definitions.js';
-import { readPages } from '../maintenance/readPages.js';
+import { readPages, writeBatch } from '../core/paging.js';
 import { markHeatmapChange } from './markHeatmapChange.js';
 import { recountTiles } from './recountTiles.js';
 
@@ -12,9 +12,9 @@ async function markAgeingSubtiles(firestore, nowMs) {
     const dueRecounts = tiles
       .flatMap((tile) => tile.get('scheduledRecounts'))
       .filter(({ dueAtMs }) => dueAtMs <= nowMs);
-    const batch = firestore.batch();
-    dueRecounts.forEach(({ subtileId }) => markHeatmapChange(batch, { firestore, geohash: subtileId }));
-    await batch.commit();
+    await writeBatch(firestore, dueRecounts, (batch, { subtileId }) =>
+      markHeatmapChange(batch, { firestore, geohash: subtileId }),
+    );
   }
 }
 
@@ -23,9 +23,7 @@ async function recountChangedTiles(firestore, nowMs) {
   for await (const changes of readPages(firestore.collection('heatmapChanges').orderBy('subtileId'), PAGE_SIZE)) {
     const subtileIds = [...new Set(changes.map((change) => change.get('subtileId')))];
     await recountTiles(firestore, subtileIds, nowMs);
-    const batch = firestore.batch();
-    changes.forEach((change) => batch.delete(change.ref));
-    await batch.commit();
+    await writeBatch(firestore, changes, (batch, change) => batch.delete(change.ref));
   }
 }
 

@@ -1,9 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { defineScheduledJob } from '../core/definitions.js';
+import { readPages } from '../core/paging.js';
 import { runTransaction } from '../core/runTransaction.js';
 import { createEventFields, getAccountEvent, sendAccountEvent } from '../push/accountEvents.js';
 import { writeReport } from '../reports/writeReport.js';
-import { readPages } from './readPages.js';
 
 const PAGE_SIZE = 100;
 

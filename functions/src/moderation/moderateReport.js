@@ -7,6 +7,7 @@ import { REMOVAL_PENALTY_POINTS } from '../domain/points.js';
 import { reportIdSchema } from '../domain/reports.js';
 import { createEventFields, getAccountEvent, sendAccountEvent } from '../push/accountEvents.js';
 import { queuePhotoRemovals, removeQueuedPhotos } from '../reports/photoRemovals.js';
+import { createReportNotFoundRefusal } from '../reports/reportRefusals.js';
 import { writeReport } from '../reports/writeReport.js';
 import { applyPoints } from '../rewards/applyPoints.js';
 
@@ -56,7 +57,7 @@ async function recordDecision(transaction, { input, uid }, { firestore, clock })
     firestore.collection('reports').doc(reportId),
   );
   if (!moderatorSnapshot.exists) return createAccountMissingRefusal();
-  if (!snapshot.exists) return createRefusal('not-found', 'report_not_found', `Report ${reportId} does not exist`);
+  if (!snapshot.exists) return createReportNotFoundRefusal(reportId);
   const report = snapshot.data();
   if (isAlreadyDecided(report, input)) {
     if (report.moderationAction === action) return {};

@@ -1,5 +1,4 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { DEFAULT_LANGUAGE_CODE, getLanguage } from '../domain/languages.js';
 import { describeAccountEvent } from '../domain/push.js';
 
 /**
@@ -23,7 +22,7 @@ export async function sendAccountEvent(event, { firestore, pushSender, getTransl
   try {
     const author = await firestore.collection('users').doc(event.authorId).get();
     if (!author.exists) return;
-    const t = await getTranslator(getLanguage(author.get('language'))?.code ?? DEFAULT_LANGUAGE_CODE);
+    const t = await getTranslator(author.get('language'));
     const data = { reportId: event.reportId, accountEventType: event.type };
     await pushSender.send(author.id, { ...describeAccountEvent(event, t), data });
   } catch (error) {

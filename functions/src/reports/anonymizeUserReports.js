@@ -1,4 +1,4 @@
-import { runTransaction } from '../core/runTransaction.js';
+import { writeInTransactions } from '../core/paging.js';
 import { DELETED_AUTHOR_ID } from '../domain/reports.js';
 import { queuePhotoRemovals, removeQueuedPhotos } from './photoRemovals.js';
 import { removeUploads } from './photoUploads.js';
@@ -6,20 +6,18 @@ import { writeReport } from './writeReport.js';
 
 const PAGE_SIZE = 100;
 
-async function anonymizeReports(query, dependencies) {
+function anonymizeReports(query, dependencies) {
   const { firestore, clock } = dependencies;
-  const reports = await runTransaction(firestore, async (transaction) => {
-    const snapshots = (await transaction.get(query.limit(PAGE_SIZE))).docs;
-    for (const snapshot of snapshots) {
-      const changes = { authorId: DELETED_AUTHOR_ID, photoUrls: [], earnedPoints: 0 };
+  const changes = { authorId: DELETED_AUTHOR_ID, photoUrls: [], earnedPoints: 0 };
+  const getPhotoUrls = (snapshot) => snapshot.get('photoUrls');
+  return writeInTransactions(query, {
+    pageSize: PAGE_SIZE,
+    writeDocument(transaction, snapshot) {
       writeReport(transaction, { snapshot, changes, nowMs: clock.getNowMs() });
-      queuePhotoRemovals(transaction, { firestore, photoUrls: snapshot.get('photoUrls') });
-    }
-    return snapshots;
+      queuePhotoRemovals(transaction, { firestore, photoUrls: getPhotoUrls(snapshot) });
+    },
+    onCommit: (snapshots) => removeQueuedPhotos(snapshots.flatMap(getPhotoUrls), dependencies),
   });
-  const photoUrls = reports.flatMap((report) => report.get('photoUrls'));
-  await removeQueuedPhotos(photoUrls, dependencies);
-  if (reports.length === PAGE_SIZE) await anonymizeReports(query, dependencies);
 }
 
 /** Erases the photos of `uid`, submitted or not, and detaches their reports from them. Safe to repeat. */

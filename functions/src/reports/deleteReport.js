@@ -2,9 +2,9 @@ import { defineCallable } from '../core/definitions.js';
 import { runTransaction } from '../core/runTransaction.js';
 import { reportIdSchema } from '../domain/reports.js';
 import { applyPoints } from '../rewards/applyPoints.js';
-import { getAuthorRefusal } from './getAuthorRefusal.js';
 import { queuePhotoRemovals, removeQueuedPhotos } from './photoRemovals.js';
 import { readSubmissionState } from './readSubmissionState.js';
+import { getAuthorRefusal } from './reportRefusals.js';
 import { writeTombstone } from './writeReport.js';
 
 /** Deletes the caller's report with its votes, flags and photos, and reverses its points. The daily limit keeps it. */

@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
+import { readPages } from '../core/paging.js';
 
 // The MediaStore takes no part in Firestore transactions. The transaction that drops the last reference to a photo
 // therefore records its URL in `photoRemovals`, and the entry stays until the MediaStore has removed the photo.
+
+const PAGE_SIZE = 100;
 
 function getRemovalReference(firestore, url) {
   return firestore.collection('photoRemovals').doc(createHash('sha256').update(url).digest('hex'));
@@ -24,4 +27,11 @@ async function removeQueuedPhoto(url, { firestore, mediaStore, logger }) {
 /** Removes queued photos from the MediaStore. Never rejects: `sweepPhotos` retries a failed removal. */
 export async function removeQueuedPhotos(photoUrls, dependencies) {
   await Promise.all(photoUrls.map((url) => removeQueuedPhoto(url, dependencies)));
+}
+
+export async function retryQueuedRemovals(dependencies) {
+  for await (const removals of readPages(dependencies.firestore.collection('photoRemovals'), PAGE_SIZE)) {
+    const photoUrls = removals.map((removal) => removal.get('url'));
+    await removeQueuedPhotos(photoUrls, dependencies);
+  }
 }

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
-import { runTransaction } from '../core/runTransaction.js';
-import { queuePhotoRemovals, removeQueuedPhotos } from './photoRemovals.js';
+import { writeInTransactions } from '../core/paging.js';
+import { queuePhotoRemovals, removeQueuedPhotos, retryQueuedRemovals } from './photoRemovals.js';
 
 // A `photoUploads` document is `{ userId, reportId, photoIndex, url, createdAt }`. It exists from `uploadPhoto` until
 // `submitReport` moves its URL into the report.
@@ -14,30 +14,22 @@ export function getUploadReference(firestore, { userId, reportId, photoIndex }) 
 }
 
 /** Deletes the `photoUploads` documents that match `query`, and their photos. */
-export async function removeUploads(query, dependencies) {
-  const { firestore } = dependencies;
-  const photoUrls = await runTransaction(firestore, async (transaction) => {
-    const uploads = (await transaction.get(query.limit(PAGE_SIZE))).docs;
-    const urls = uploads.map((upload) => upload.get('url'));
-    for (const upload of uploads) transaction.delete(upload.ref);
-    queuePhotoRemovals(transaction, { firestore, photoUrls: urls });
-    return urls;
+export function removeUploads(query, dependencies) {
+  const getUrl = (upload) => upload.get('url');
+  return writeInTransactions(query, {
+    pageSize: PAGE_SIZE,
+    writeDocument(transaction, upload) {
+      transaction.delete(upload.ref);
+      queuePhotoRemovals(transaction, { firestore: query.firestore, photoUrls: [getUrl(upload)] });
+    },
+    onCommit: (uploads) => removeQueuedPhotos(uploads.map(getUrl), dependencies),
   });
-  await removeQueuedPhotos(photoUrls, dependencies);
-  if (photoUrls.length === PAGE_SIZE) await removeUploads(query, dependencies);
-}
-
-async function retryQueuedRemovals(query, dependencies) {
-  const removals = (await query.limit(PAGE_SIZE).get()).docs;
-  const photoUrls = removals.map((removal) => removal.get('url'));
-  await removeQueuedPhotos(photoUrls, dependencies);
-  if (removals.length === PAGE_SIZE) await retryQueuedRemovals(query.startAfter(removals.at(-1)), dependencies);
 }
 
 /** Retries failed photo removals, and removes the uploads that did not become a report within a day. */
 export async function sweepPhotos(dependencies) {
   const { firestore, clock } = dependencies;
   const retentionStart = Timestamp.fromMillis(clock.getNowMs() - UPLOAD_RETENTION_MS);
-  await retryQueuedRemovals(firestore.collection('photoRemovals'), dependencies);
+  await retryQueuedRemovals(dependencies);
   await removeUploads(firestore.collection('photoUploads').where('createdAt', '<=', retentionStart), dependencies);
 }

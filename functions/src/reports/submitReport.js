@@ -12,16 +12,11 @@ import {
 } from '../domain/reports.js';
 import { applyPoints } from '../rewards/applyPoints.js';
 import { createReportFields } from './createReportFields.js';
-import { getAuthorRefusal } from './getAuthorRefusal.js';
 import { getUploadReference } from './photoUploads.js';
 import { readDuplicateReport } from './readDuplicateReport.js';
 import { readSubmissionState } from './readSubmissionState.js';
+import { getAuthorRefusal } from './reportRefusals.js';
 import { writeReport } from './writeReport.js';
-
-function createDailyLimitRefusal(retryAfterMs) {
-  const message = `At most ${REPORT_RATE_LIMIT.maxEventCount} reports are allowed in 24 hours`;
-  return createRefusal('resource-exhausted', 'daily_limit_reached', message, { retryAfterMs });
-}
 
 /** Returns a snapshot for each of `photoCount` photos, existing or not. Without `photoCount`, returns all that exist. */
 async function readUploads(transaction, { firestore, uid, reportId, photoCount }) {
@@ -48,7 +43,7 @@ async function createReport(transaction, { firestore, uid, input, nowMs }) {
   if (isSubmitted) return createdResult;
 
   const rateLimit = await readRateLimit(transaction, { ...REPORT_RATE_LIMIT, firestore, subject: uid, nowMs });
-  if (rateLimit.retryAfterMs > 0) return createDailyLimitRefusal(rateLimit.retryAfterMs);
+  if (rateLimit.refusal) return rateLimit.refusal;
 
   const createdAtMs = nowMs - Math.max(input.captureAgeMs ?? 0, 0);
   const isExpired = isReportExpired({ expiresAtMs: getExpiresAtMs(category, createdAtMs) }, nowMs);

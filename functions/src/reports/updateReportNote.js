@@ -1,7 +1,7 @@
 import { defineCallable } from '../core/definitions.js';
 import { runTransaction } from '../core/runTransaction.js';
 import { updateReportNoteSchema } from '../domain/reports.js';
-import { getAuthorRefusal } from './getAuthorRefusal.js';
+import { getAuthorRefusal } from './reportRefusals.js';
 import { writeReport } from './writeReport.js';
 
 export const updateReportNote = defineCallable({

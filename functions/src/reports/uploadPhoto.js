@@ -22,12 +22,9 @@ function consumeUploadQuota(upload, { firestore, clock }) {
     const refusal = await readUploadRefusal(transaction, upload, firestore);
     if (refusal) return refusal;
     const limitOptions = { ...PHOTO_RATE_LIMIT, firestore, subject: upload.userId, nowMs: clock.getNowMs() };
-    const { retryAfterMs, recordEvent } = await readRateLimit(transaction, limitOptions);
-    if (retryAfterMs > 0) {
-      const message = `At most ${PHOTO_RATE_LIMIT.maxEventCount} uploads are allowed in 24 hours`;
-      return createRefusal('resource-exhausted', 'rate_limited', message, { retryAfterMs });
-    }
-    recordEvent();
+    const rateLimit = await readRateLimit(transaction, limitOptions);
+    if (rateLimit.refusal) return rateLimit.refusal;
+    rateLimit.recordEvent();
   });
 }
 

@@ -1,11 +1,11 @@
 import { defineCreateTrigger } from '../core/definitions.js';
-import { DEFAULT_LANGUAGE_CODE, getLanguage } from '../domain/languages.js';
+import { getLanguage } from '../domain/languages.js';
 import { GAZETTEER_FUNCTION_OPTIONS } from '../geo/functionOptions.js';
 import { updateAddress } from './writeReport.js';
 
 async function findAddress({ authorId, lat, lng }, { firestore, geo, logger }) {
   const author = await firestore.collection('users').doc(authorId).get();
-  const language = getLanguage(author.get('language'))?.code ?? DEFAULT_LANGUAGE_CODE;
+  const language = getLanguage(author.get('language')).code;
   try {
     return await geo.reverseGeocode({ lat, lng, language });
   } catch (error) {

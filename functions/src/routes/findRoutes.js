@@ -6,7 +6,7 @@ import { getDistanceM } from '../domain/geometry.js';
 import { findRoutesSchema, MIN_TRIP_DISTANCE_M, ROUTE_RATE_LIMIT } from '../domain/routes.js';
 import { loadTripHazards } from './loadTripHazards.js';
 
-/** A request is CPU-bound, and Valhalla runs on Node's 4 worker threads. docs/routing.md has the measurements. */
+/** A request is CPU-bound, and Valhalla runs on Node's 4 worker threads. docs/benchmarks.md has the measurements. */
 export const ROUTING_FUNCTION_OPTIONS = { memory: '2GiB', cpu: 2, concurrency: 4 };
 
 function recordRouteRequest(uid, { firestore, clock }) {
@@ -15,10 +15,9 @@ function recordRouteRequest(uid, { firestore, clock }) {
     if (!userSnapshot.exists) return createAccountMissingRefusal();
 
     const limitOptions = { ...ROUTE_RATE_LIMIT, firestore, subject: uid, nowMs: clock.getNowMs() };
-    const { retryAfterMs, recordEvent } = await readRateLimit(transaction, limitOptions);
-    if (retryAfterMs === 0) return recordEvent();
-    const message = `The limit is ${ROUTE_RATE_LIMIT.maxEventCount} route requests in ${ROUTE_RATE_LIMIT.windowMs} ms`;
-    return createRefusal('resource-exhausted', 'rate_limited', message, { retryAfterMs });
+    const rateLimit = await readRateLimit(transaction, limitOptions);
+    if (rateLimit.refusal) return rateLimit.refusal;
+    rateLimit.recordEvent();
   });
 }
 

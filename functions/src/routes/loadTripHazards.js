@@ -1,7 +1,8 @@
 import { getGeohashRanges } from '../domain/geohashRanges.js';
-import { offsetCoordinate } from '../domain/geometry.js';
+import { normalizeBounds } from '../domain/geometry.js';
 import { isReportExpired } from '../domain/reports.js';
 import { decodePolyline } from '../geo/routing/polyline.js';
+import { expandBox, getBoundingBox } from '../geo/shapes.js';
 
 /** Detours are expected within this margin of the box around the plain routes. */
 const MIN_MARGIN_M = 1000;
@@ -12,15 +13,10 @@ const MAX_REPORTS_PER_RANGE = 2500;
 /** Returns the bounds in which the router looks for detours from `plainRoutes`. */
 export function getDetourBounds(plainRoutes) {
   const coordinates = plainRoutes.flatMap((route) => decodePolyline(route.polyline));
-  const getCorner = (selectExtreme) =>
-    coordinates.reduce((corner, { lat, lng }) => ({
-      lat: selectExtreme(corner.lat, lat),
-      lng: selectExtreme(corner.lng, lng),
-    }));
+  const routeBox = getBoundingBox(coordinates.map(({ lat, lng }) => [lng, lat]));
   const marginM = Math.max(MIN_MARGIN_M, plainRoutes[0].distanceM * MARGIN_TO_DISTANCE_RATIO);
-  const southWest = offsetCoordinate(getCorner(Math.min), { eastM: -marginM, northM: -marginM });
-  const northEast = offsetCoordinate(getCorner(Math.max), { eastM: marginM, northM: marginM });
-  return { south: southWest.lat, west: southWest.lng, north: northEast.lat, east: northEast.lng };
+  const [west, south, east, north] = expandBox(routeBox, marginM);
+  return normalizeBounds({ south, west, north, east });
 }
 
 function queryRange(firestore, { start, end }) {

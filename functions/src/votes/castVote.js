@@ -33,16 +33,17 @@ async function awardConfirmPoints(transaction, { reportSnapshot, firestore, nowM
   return applyPoints(transaction, { userSnapshot, delta, reason: 'confirm_received', refId: reportSnapshot.id, nowMs });
 }
 
-/** Updates the report and its author's points, and returns the event for the author, or null. */
-async function countVote(transaction, { kind, flagReason }, { reportSnapshot, firestore, nowMs }) {
-  const getChanges = { confirm: getConfirmChanges, dismiss: getDismissChanges, flag: getFlagChanges }[kind];
-  const awardedPoints =
-    kind === 'confirm' ? await awardConfirmPoints(transaction, { reportSnapshot, firestore, nowMs }) : 0;
-  const changes = getChanges(reportSnapshot.data(), { awardedPoints, flagReason, nowMs });
-  writeReport(transaction, { snapshot: reportSnapshot, changes, nowMs });
-  return getAccountEvent(reportSnapshot, changes);
+/** Awards the author's points for a confirm, and returns the vote's changes to the report. */
+async function applyVote(transaction, { kind, flagReason }, { reportSnapshot, firestore, nowMs }) {
+  const report = reportSnapshot.data();
+  if (kind === 'flag') return getFlagChanges(report, { flagReason, nowMs });
+  if (kind === 'dismiss') return getDismissChanges(report, { nowMs });
+
+  const awardedPoints = await awardConfirmPoints(transaction, { reportSnapshot, firestore, nowMs });
+  return getConfirmChanges(report, { awardedPoints, nowMs });
 }
 
+/** Returns the event for the report's author, null when there is none, or a refusal. */
 async function recordVote(transaction, vote, { firestore, clock }) {
   const { reportId, userId, kind } = vote;
   const nowMs = clock.getNowMs();
@@ -59,15 +60,13 @@ async function recordVote(transaction, vote, { firestore, clock }) {
   if (isRetry) return null;
   const refusal = getVoteRefusal({ report: reportSnapshot.data(), previousVote: voteSnapshot.data(), userId, nowMs });
   if (refusal) return refusal;
-  if (rateLimit.retryAfterMs > 0) {
-    const message = `At most ${limit.maxEventCount} ${limit.name} are allowed in ${limit.windowMs} ms`;
-    return createRefusal('resource-exhausted', 'rate_limited', message, { retryAfterMs: rateLimit.retryAfterMs });
-  }
+  if (rateLimit.refusal) return rateLimit.refusal;
 
-  const accountEvent = await countVote(transaction, vote, { reportSnapshot, firestore, nowMs });
+  const changes = await applyVote(transaction, vote, { reportSnapshot, firestore, nowMs });
+  writeReport(transaction, { snapshot: reportSnapshot, changes, nowMs });
   transaction.create(voteSnapshot.ref, { ...vote, createdAt: Timestamp.fromMillis(nowMs) });
   rateLimit.recordEvent();
-  return accountEvent;
+  return getAccountEvent(reportSnapshot, changes);
 }
 
 export const castVote = defineCallable({

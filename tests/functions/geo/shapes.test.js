@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { isWithinBounds } from '../../../functions/src/domain/geometry.js';
-import { createPointIndex, isInsideOutline } from '../../../functions/src/geo/shapes.js';
+import { isInsideOutline } from '../../../functions/src/geo/shapes.js';
+import { createPointIndex } from '../../../functions/src/geo/spatialIndexes.js';
 
 const coordinateArbitrary = fc.record({
   lat: fc.integer({ min: -80, max: 80 }),

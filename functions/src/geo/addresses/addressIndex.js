@@ -1,7 +1,8 @@
 import CheapRuler from 'cheap-ruler';
+import { sortByValue } from '../../core/collections.js';
 import { getDistanceM } from '../../domain/geometry.js';
-import { sortByValue } from '../collections.js';
-import { createBoxIndex, createPointIndex, getBoundingBox } from '../shapes.js';
+import { getBoundingBox } from '../shapes.js';
+import { createBoxIndex, createPointIndex } from '../spatialIndexes.js';
 import { createAreaIndex } from './areaIndex.js';
 
 const MAX_HOUSE_DISTANCE_M = 50;

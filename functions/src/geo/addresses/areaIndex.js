@@ -1,6 +1,7 @@
+import { sortByValue } from '../../core/collections.js';
 import { getDistanceM } from '../../domain/geometry.js';
-import { sortByValue } from '../collections.js';
-import { createBoxIndex, expandBox, getBoundingBox, isInsideOutline } from '../shapes.js';
+import { expandBox, getBoundingBox, isInsideOutline } from '../shapes.js';
+import { createBoxIndex } from '../spatialIndexes.js';
 
 const MAX_NEIGHBORHOOD_RADIUS_M = 1500;
 const RADIUS_PER_CENTER_DISTANCE = 3;

@@ -1,6 +1,6 @@
 import { formatAddress } from '../addresses/formatAddress.js';
 import { selectName } from '../names.js';
-import { createPointIndex } from '../shapes.js';
+import { createPointIndex } from '../spatialIndexes.js';
 import { calculateSchedule } from './openingHours.js';
 
 function containsTime({ startMs, endMs }, timeMs) {
@@ -52,8 +52,8 @@ export function createPoiIndex(pois) {
     },
 
     findNearest({ lat, lng, categories, isOpenNow, maxCount, maxDistanceM, language, nowMs }) {
-      const filter = (poi) => hasCategory(poi, categories) && (!isOpenNow || isOpen(poi, nowMs));
-      const nearestPois = pointIndex.findNearest({ lat, lng }, { maxCount, maxDistanceM, filter });
+      const isRequestedPoi = (poi) => hasCategory(poi, categories) && (!isOpenNow || isOpen(poi, nowMs));
+      const nearestPois = pointIndex.findNearest({ lat, lng }, { maxCount, maxDistanceM, filter: isRequestedPoi });
       return nearestPois.map((poi) => formatPoi(poi, { language, nowMs }));
     },
   };

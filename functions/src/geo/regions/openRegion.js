@@ -1,5 +1,5 @@
 import { createAddressIndex } from '../addresses/addressIndex.js';
-import { createPointIndex } from '../shapes.js';
+import { createPointIndex } from '../spatialIndexes.js';
 import { createLazyLoader } from './lazyLoader.js';
 import { readRegionFile, readRegionJson, REGION_FORMAT_VERSION } from './regionFiles.js';
 

@@ -1,5 +1,5 @@
+import { groupByKey } from '../../core/collections.js';
 import { findRouteProjections } from '../../domain/routeIndex.js';
-import { groupByKey } from '../collections.js';
 
 const SEARCH_RADIUS_M = 500;
 const MAX_HAZARDS_PER_BATCH = 100;

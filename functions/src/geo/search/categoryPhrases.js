@@ -1,9 +1,9 @@
 import { getSpellingCost } from './textCost.js';
-import { joinWords, removeArticle, tokenize } from './tokenize.js';
+import { joinWords, removeArticle, tokenizeText } from './tokenize.js';
 
 const MIN_PREFIX_LENGTH = 5;
 /** Results are nearest first anyway, so "pharmacy near me" means "pharmacy". */
-const PROXIMITY_WORDS = tokenize(
+const PROXIMITY_WORDS = tokenizeText(
   'near nearby nearest closest me in nächste nächstes der Nähe أقرب قريب قريبة مني في نزیکترین نزیک لە en yakın',
 );
 const PHRASES_BY_CATEGORY = {
@@ -78,7 +78,9 @@ function createPhrase(words) {
 
 const CATEGORIES = Object.entries(PHRASES_BY_CATEGORY).map(([category, phraseLists]) => ({
   category,
-  phrases: Object.values(phraseLists).flatMap((list) => list.split(',').map((text) => createPhrase(tokenize(text)))),
+  phrases: Object.values(phraseLists).flatMap((list) =>
+    list.split(',').map((text) => createPhrase(tokenizeText(text))),
+  ),
 }));
 
 function matchCategories(categoryWords, otherWords) {

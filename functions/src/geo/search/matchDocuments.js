@@ -1,4 +1,5 @@
 // Each function reads a query in one way and returns `{ document, house?, cost }`; see textCost.js for the scale.
+import { sumValues } from '../../core/collections.js';
 import { findHouse } from './findHouse.js';
 import { isHouseNumber } from './parseQuery.js';
 import { getLocalityCost, getNameCost } from './textCost.js';
@@ -22,7 +23,7 @@ export function matchName(document, words) {
 function getAddressSuffixCost(words, { localityWords }) {
   const getWordCost = (word) =>
     Math.min(getLocalityCost([word], localityWords), isHouseNumber(word) ? Infinity : UNKNOWN_LOCALITY_WORD_COST);
-  return words.reduce((cost, word) => cost + getWordCost(word), 0);
+  return sumValues(words.map(getWordCost));
 }
 
 /** Matches a street and a house number. When the number is not mapped, the match is the street itself. */

@@ -1,12 +1,12 @@
-import { isNumber, tokenize } from './tokenize.js';
+import { isNumber, tokenizeText } from './tokenize.js';
 
 /** Bounds the work for one request. No name or address needs more words to be identified. */
 const MAX_WORD_COUNT = 12;
 const MAX_HOUSE_NUMBER_DIGIT_COUNT = 4;
-const MAHALLA_LABELS = tokenize('محلة المحلة م گەڕەک گەڕەکی mahalla mahala mahalle m');
-const ZUQAQ_LABELS = tokenize('زقاق الزقاق ز کۆڵان کۆڵانی zuqaq zukak sokak z');
-const HOUSE_LABELS = tokenize('دار الدار رقم خانوو خانووی ژمارە dar house haus no nr');
-const ABBREVIATED_HOUSE_LABELS = tokenize('د d');
+const MAHALLA_LABELS = tokenizeText('محلة المحلة م گەڕەک گەڕەکی mahalla mahala mahalle m');
+const ZUQAQ_LABELS = tokenizeText('زقاق الزقاق ز کۆڵان کۆڵانی zuqaq zukak sokak z');
+const HOUSE_LABELS = tokenizeText('دار الدار رقم خانوو خانووی ژمارە dar house haus no nr');
+const ABBREVIATED_HOUSE_LABELS = tokenizeText('د d');
 
 function findLabelIndex(words, labels) {
   return words.findIndex((word, index) => labels.includes(word) && isNumber(words[index + 1] ?? ''));
@@ -51,6 +51,6 @@ function listAddressReadings(words) {
 
 /** Returns the query's `words`, and every way to read them as `{ streetWords, numberWords, localityWords }`. */
 export function parseQuery(query) {
-  const words = rewriteIraqiAddress(tokenize(query)).slice(0, MAX_WORD_COUNT);
+  const words = rewriteIraqiAddress(tokenizeText(query)).slice(0, MAX_WORD_COUNT);
   return { words, addressReadings: listAddressReadings(words) };
 }

@@ -1,6 +1,6 @@
+import { removeDuplicates, sortByValue } from '../../core/collections.js';
 import { getDistanceM } from '../../domain/geometry.js';
 import { MAX_SEARCH_RESULT_COUNT } from '../../domain/geoSchemas.js';
-import { removeDuplicates, sortByValue } from '../collections.js';
 
 /** Decides between entries with the same name: a street ranks above the bus stop that is named after it. */
 const KIND_COSTS = { area: 0, street: 0.03, poi: 0.05, landmark: 0.1 };

@@ -1,26 +1,26 @@
-import { groupByKey } from '../collections.js';
+import { groupByKey } from '../../core/collections.js';
 import { isArabicScript } from '../names.js';
-import { removeArticle, tokenize } from './tokenize.js';
+import { removeArticle, tokenizeText } from './tokenize.js';
 
 /** An entry that has a text as its name ranks above one that has it as an old or alternative name. */
 const ALIAS_COST = 0.2;
 /** "Quarter" and "district": people and mappers use an Arabic area name with either word before it, or with none. */
-const AREA_TYPE_WORDS = tokenize('حي منطقة');
+const AREA_TYPE_WORDS = tokenizeText('حي منطقة');
 
 function listStems(texts) {
-  return [...new Set(texts.flatMap(tokenize).map(removeArticle))];
+  return [...new Set(texts.flatMap(tokenizeText).map(removeArticle))];
 }
 
 function listNames({ names = {}, aliases = [] }) {
   const tokenizedNames = [
-    ...Object.values(names).map((name) => ({ words: tokenize(name), cost: 0 })),
-    ...aliases.map((alias) => ({ words: tokenize(alias), cost: ALIAS_COST })),
+    ...Object.values(names).map((name) => ({ words: tokenizeText(name), cost: 0 })),
+    ...aliases.map((alias) => ({ words: tokenizeText(alias), cost: ALIAS_COST })),
   ];
   return tokenizedNames.filter(({ words }) => words.length > 0);
 }
 
 function listAreaNames(area) {
-  const bareWords = tokenize(area.names.local).filter((word) => !AREA_TYPE_WORDS.includes(word));
+  const bareWords = tokenizeText(area.names.local).filter((word) => !AREA_TYPE_WORDS.includes(word));
   const variants = [bareWords, ...AREA_TYPE_WORDS.map((typeWord) => [typeWord, ...bareWords])];
   return [
     ...listNames(area),

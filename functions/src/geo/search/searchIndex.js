@@ -1,6 +1,6 @@
+import { sortByValue } from '../../core/collections.js';
 import { MAX_SEARCH_RESULT_COUNT } from '../../domain/geoSchemas.js';
 import { formatAddress } from '../addresses/formatAddress.js';
-import { sortByValue } from '../collections.js';
 import { selectName } from '../names.js';
 import { loadCandidateIndex } from './candidateIndex.js';
 import { listCategoryReadings } from './categoryPhrases.js';

@@ -37,8 +37,9 @@ function getPartialNameCost(matchedLength, totalLength) {
 }
 
 export function getSpellingCost(typedText, expectedText, { allowPrefix }) {
-  if (allowPrefix && expectedText.startsWith(typedText))
+  if (allowPrefix && expectedText.startsWith(typedText)) {
     return getPartialNameCost(typedText.length, expectedText.length);
+  }
   return TYPO_COST * countTypos(typedText, expectedText, getMaxTypoCount(typedText));
 }
 

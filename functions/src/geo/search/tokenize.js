@@ -31,7 +31,7 @@ const ARABIC_ARTICLE = /^(?:ال|لل)(?=..)/;
  * Splits a name or query into words of letters or of digits. Spelling variants of a word give the same result.
  * Regions store these words, so a change here needs a new `REGION_FORMAT_VERSION`.
  */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const normalizedText = normalizeDigits(text.normalize('NFKD').toLowerCase())
     .replace(IGNORED_CHARACTERS, '')
     .replace(VARIANT_LETTERS, (letter) => BASE_LETTERS.get(letter))

@@ -21,3 +21,7 @@ export function sortByValue(items, getValue) {
     .sort((first, second) => first.value - second.value)
     .map(({ item }) => item);
 }
+
+export function sumValues(values) {
+  return values.reduce((total, value) => total + value, 0);
+}
