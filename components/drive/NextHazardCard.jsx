@@ -26,7 +26,7 @@ function HazardCard({ hazard, distanceM, titleKey, isWarning }) {
             {formatDistance(distanceM)}
           </Text>
           <Text variant="heading" tone={tone} numberOfLines={3} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
-            {t(titleKey, { hazard: t(`hazard.${hazard.category}`) })}
+            {t(titleKey, { hazard: t(`speech.hazard.${hazard.category}`) })}
           </Text>
         </View>
       </View>
@@ -47,7 +47,10 @@ function FollowingHazardChip({ hazard, distanceM }) {
       <Text variant="chip">{t('drive.then')}</Text>
       <Icon name={icon} size={18} color={color} />
       <Text variant="chip" className="shrink">
-        {t('drive.hazardInDistance', { hazard: t(`hazard.${hazard.category}`), distance: formatDistance(distanceM) })}
+        {t('drive.hazardInDistance', {
+          hazard: t(`speech.hazard.${hazard.category}`),
+          distance: formatDistance(distanceM),
+        })}
       </Text>
     </View>
   );
