@@ -12,11 +12,11 @@ module.exports = class HostEnvironment extends TestEnvironment {
 
   constructor(config, context) {
     super(config, context);
-    const { rootDir, testEnvironmentOptions } = config.projectConfig;
+    const { rootDir } = config.projectConfig;
     this.global.testHost = {
       importModule: (modulePath) => import(pathToFileURL(path.join(rootDir, modulePath))),
       networkGlobals: { fetch, Headers, Request, Response, AbortController, AbortSignal },
-      usesFunctionsEmulator: testEnvironmentOptions.usesFunctionsEmulator ?? false,
+      usesFunctionsEmulator: process.env.TEST_BACKEND === 'functions-emulator',
     };
     this.global.setTimeout = (...timeoutArguments) => {
       const timeout = setTimeout(...timeoutArguments);
