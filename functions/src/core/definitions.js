@@ -1,25 +1,10 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { z } from 'zod';
 import { authorizeCaller } from './authorizeCaller.js';
-import { createRefusal } from './refusals.js';
+import { parseInput } from './parseInput.js';
 
 // Each define function returns a factory: `createFunctions` calls it with the entry's `getDependencies`.
-
-/** Firestore rejects a string with a lone surrogate, which has no UTF-8 encoding. */
-function hasWellFormedText(value) {
-  return typeof value === 'string' ? value.isWellFormed() : Object.values(value ?? {}).every(hasWellFormedText);
-}
-
-function parseInput(schema, data) {
-  const result = schema.safeParse(data);
-  if (!result.success) throw createRefusal('invalid-argument', 'invalid_input', z.prettifyError(result.error));
-  if (!hasWellFormedText(result.data)) {
-    throw createRefusal('invalid-argument', 'invalid_input', 'A string in the request has a lone surrogate');
-  }
-  return result.data;
-}
 
 /** Google's front end appends the peer address to `X-Forwarded-For`; earlier entries are client-controlled. */
 function getIpAddress(rawRequest) {

@@ -10,3 +10,8 @@ export const coordinateSchema = z.object({
 
 /** A UUID or a Firestore-generated id. The alphabet excludes `/` and `_`, which separate paths and composite ids. */
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
+
+/** Checks the length first: `z.array(itemSchema).max()` validates every item of an oversized array. */
+export function createBoundedArraySchema(itemSchema, maxLength, message) {
+  return z.array(z.unknown()).max(maxLength, message).pipe(z.array(itemSchema));
+}

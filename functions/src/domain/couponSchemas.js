@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { coordinateSchema, languageSchema } from './commonSchemas.js';
+import { coordinateSchema, createBoundedArraySchema, languageSchema } from './commonSchemas.js';
 import { normalizeDigits, removeDirectionMarks } from './text.js';
 
 // Each message is a translation key that interpolates COUPON_LIMITS.
@@ -91,6 +91,6 @@ export const couponInputSchema = z.object({
   stockDelta: z.preprocess(parseTypedInteger, stockDeltaSchema),
   perUserLimit: z.preprocess(parseTypedInteger, perUserLimitSchema),
   validUntil: z.iso.date('couponInput.validUntil'),
-  timeZone: z.string().refine(isTimeZone, 'couponInput.timeZone'),
-  branches: z.array(branchSchema).max(maxBranchCount, 'couponInput.tooManyBranches'),
+  timeZone: z.string().trim().refine(isTimeZone, 'couponInput.timeZone'),
+  branches: createBoundedArraySchema(branchSchema, maxBranchCount, 'couponInput.tooManyBranches'),
 });

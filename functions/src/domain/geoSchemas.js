@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { POI_CATEGORIES } from './categories.js';
-import { coordinateSchema, languageSchema } from './commonSchemas.js';
+import { coordinateSchema, createBoundedArraySchema, languageSchema } from './commonSchemas.js';
 
 export const MAX_SEARCH_QUERY_LENGTH = 120;
 export const MAX_SEARCH_RESULT_COUNT = 10;
@@ -22,7 +22,7 @@ const poiBoundsSchema = z
   .refine(isAllowedPoiArea, `The height and width must be between 0 and ${MAX_POI_BOUNDS_SPAN_DEGREES} degrees`);
 
 /** An omitted list selects every category. */
-const poiCategoriesSchema = z.array(z.enum(POI_CATEGORIES)).max(POI_CATEGORIES.length).nullish();
+const poiCategoriesSchema = createBoundedArraySchema(z.enum(POI_CATEGORIES), POI_CATEGORIES.length).nullish();
 
 export const searchAddressSchema = z.object({
   query: z.string().trim().min(1).max(MAX_SEARCH_QUERY_LENGTH),

@@ -47,6 +47,10 @@ it('parses blank optional fields as absent', () => {
   });
 });
 
+it('trims the time zone', () => {
+  expect(parseInput({ timeZone: 'Asia/Baghdad ' }).data.timeZone).toBe('Asia/Baghdad');
+});
+
 it('accepts its own output', () => {
   const { data } = parseInput({ perUserLimit: '2' });
 
@@ -67,6 +71,7 @@ it.each([
   [{ validUntil: '2027-02-30' }, 'validUntil'],
   [{ timeZone: 'Asia/Nowhere' }, 'timeZone'],
   [{ branches: [{ name: '', lat: 0, lng: 0 }] }, 'branchName'],
+  [{ branches: Array(COUPON_LIMITS.maxBranchCount + 1).fill({}) }, 'tooManyBranches'],
 ])('rejects %j with couponInput.%s', (fields, expectedKey) => {
   expect(parseInput(fields).error.issues[0].message).toBe(`couponInput.${expectedKey}`);
 });
