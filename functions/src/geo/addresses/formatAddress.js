@@ -6,7 +6,7 @@ const IRAQI_STREET_NAME = /^(\d{3}) ?- ?(\d{1,3})$/;
 const MAHALLA_NAME = /^محل[ةه] ?(?=\d+$)/;
 const LABELS = {
   ar: { mahalla: 'محلة', zuqaq: 'زقاق', house: 'دار' },
-  ku: { mahalla: 'گەڕەک', zuqaq: 'کۆڵان', house: 'خانوو' },
+  ku: { mahalla: 'گەڕەکی', zuqaq: 'کۆڵانی', house: 'خانووی' },
   de: { mahalla: 'Mahalla', zuqaq: 'Zuqaq', house: 'Haus' },
   en: { mahalla: 'Mahalla', zuqaq: 'Zuqaq', house: 'House' },
   tr: { mahalla: 'Mahalle', zuqaq: 'Sokak', house: 'No.' },

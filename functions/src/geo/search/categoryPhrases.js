@@ -4,15 +4,15 @@ import { joinWords, removeArticle, tokenizeText } from './tokenize.js';
 const MIN_PREFIX_LENGTH = 5;
 /** Results are nearest first anyway, so "pharmacy near me" means "pharmacy". */
 const PROXIMITY_WORDS = tokenizeText(
-  'near nearby nearest closest me in nächste nächstes der Nähe أقرب قريب قريبة مني في نزیکترین نزیک لە en yakın',
+  'near nearby nearest closest me in nächste nächster nächstes der meiner Nähe أقرب قريب قريبة مني في نزیکترین نزیک لە en yakın yakındaki',
 );
 const PHRASES_BY_CATEGORY = {
   fuel: {
     en: 'fuel, fuel station, petrol, petrol station, gas station, filling station, diesel',
     de: 'Tankstelle, tanken, Benzin',
-    ar: 'وقود, محطة وقود, محطات وقود, بنزين, بانزين, محطة بنزين, بانزينخانة, محطة تعبئة',
-    ku: 'بەنزین, بەنزینخانە, سووتەمەنی',
-    tr: 'akaryakıt, yakıt, benzinlik, benzin istasyonu',
+    ar: 'وقود, محطة وقود, محطات وقود, بنزين, بانزين, محطة بنزين, بانزينخانة, بنزينخانة, محطة تعبئة',
+    ku: 'بەنزین, بەنزینخانە, سووتەمەنی, وێستگەی سووتەمەنی',
+    tr: 'akaryakıt, yakıt, benzinlik, benzin istasyonu, akaryakıt istasyonu, benzinci',
   },
   charging: {
     en: 'charging, charger, charging station, EV charging',
@@ -31,7 +31,7 @@ const PHRASES_BY_CATEGORY = {
   tyres: {
     en: 'tyre, tyres, tyre shop, tire, tires, tire shop',
     de: 'Reifen, Reifenhändler, Reifendienst, Reifenservice',
-    ar: 'إطارات, محل إطارات, تايرات, بنجرجي',
+    ar: 'إطارات, محل إطارات, تايرات, بنجرجي, بنچرچي',
     ku: 'تایە, پەنچەرچی',
     tr: 'lastik, lastikçi',
   },
@@ -39,15 +39,15 @@ const PHRASES_BY_CATEGORY = {
     en: 'car wash',
     de: 'Waschanlage, Autowäsche, Autowaschanlage',
     ar: 'مغسلة, مغسلة سيارات, غسيل سيارات, غسل سيارات',
-    ku: 'غەسلگە, شوشتنی ئۆتۆمبێل',
+    ku: 'شۆردنگە, شۆردنگەی ئۆتۆمبێل, غەسل, غەسلگە, شوشتنی ئۆتۆمبێل',
     tr: 'oto yıkama',
   },
   parking: {
     en: 'parking, car park, parking lot',
     de: 'Parkplatz, Parkhaus, parken, Tiefgarage',
     ar: 'موقف, مواقف, موقف سيارات, كراج, مرآب',
-    ku: 'گەراج, پارکینگ',
-    tr: 'otopark',
+    ku: 'گەراج, پارکینگ, وەستانگە',
+    tr: 'otopark, park yeri',
   },
   hospital: {
     en: 'hospital, emergency room',
@@ -68,7 +68,7 @@ const PHRASES_BY_CATEGORY = {
     de: 'Polizei, Polizeiwache, Polizeirevier',
     ar: 'شرطة, مركز شرطة',
     ku: 'پۆلیس, بنکەی پۆلیس',
-    tr: 'polis, karakol',
+    tr: 'polis, polis merkezi, karakol',
   },
 };
 
