@@ -16,7 +16,7 @@ async function checkSignature(extractPath) {
   }
 }
 
-/** Streams an `.osm.pbf` file. Calls `onElement` with each node, way and relation, and `onProgress` with 0 to 1. */
+/** Calls `onElement` with the header and each node, way and relation of an extract, and `onProgress` with 0 to 1. */
 export async function readOsmElements(extractPath, { onElement, onProgress }) {
   await checkSignature(extractPath);
   const { size } = await stat(extractPath);
@@ -35,6 +35,8 @@ export async function readOsmElements(extractPath, { onElement, onProgress }) {
   }
 
   await pipeline(readChunks, new OSMTransform(), consumeBatches).catch((error) => {
-    throw new Error(`${extractPath} is truncated or damaged (${error.message})`, { cause: error });
+    throw new Error(`${extractPath} is truncated or damaged, or is not zlib-compressed (${error.message})`, {
+      cause: error,
+    });
   });
 }

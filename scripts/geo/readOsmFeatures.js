@@ -27,9 +27,15 @@ export async function readOsmFeatures(extractPath, { filter, onProgress = () => 
     readOsmElements(extractPath, { onElement, onProgress: (ratio) => onProgress((passIndex + ratio) / PASS_COUNT) });
 
   const elements = [];
+  let hasLocationsOnWays = false;
   await runPass(0, (element) => {
+    if (element.optional_features?.includes('LocationsOnWays')) hasLocationsOnWays = true;
     if (element.tags && filter(element.tags, element.type)) elements.push(element);
   });
+  // Such a file omits untagged nodes, and the parser ignores the coordinates in its ways, so roads would lose their shape.
+  if (hasLocationsOnWays) {
+    throw new Error(`${extractPath} has LocationsOnWays: import the input of osmium add-locations-to-ways instead`);
+  }
 
   const memberWayIds = elements.flatMap((element) => getMemberIds(element, 'way'));
   const nodeIdsByMemberWayId = new Map(memberWayIds.map((wayId) => [wayId, []]));

@@ -57,6 +57,12 @@ it('refuses an extract without roads', async () => {
   );
 });
 
+it('refuses an extract whose ways hold their own coordinates', async () => {
+  await expect(importRegion(require.resolve('./fixtures/locationsOnWays.osm.pbf'))).rejects.toThrow(
+    'locationsOnWays.osm.pbf has LocationsOnWays',
+  );
+});
+
 it('refuses a region name that is a path', async () => {
   await expect(importRegion('city.osm.pbf', 'iraq/baghdad')).rejects.toThrow('received "iraq/baghdad"');
 });
