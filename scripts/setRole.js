@@ -8,7 +8,7 @@ const USAGE = 'Usage: npm run role:set -- --project <Firebase project id> --emai
 
 const optionsSchema = z.object({
   project: z.string().min(1),
-  email: z.string().trim().pipe(z.email()),
+  email: z.string().trim().toLowerCase().pipe(z.email()),
   role: z.enum(['moderator', 'user']),
 });
 
@@ -23,8 +23,9 @@ function parseOptions() {
 async function setRole({ project, email, role }) {
   initializeApp({ projectId: project });
   const [account] = (await getAuth().getUsers([{ email }])).users;
-  if (!account)
+  if (!account) {
     throw new Error(`No account in project ${project} has the email ${email}. The user must sign in once first.`);
+  }
 
   await getFirestore().collection('users').doc(account.uid).update({ role });
   await getAuth().setCustomUserClaims(account.uid, { ...account.customClaims, role });

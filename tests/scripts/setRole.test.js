@@ -41,6 +41,14 @@ it('revokes the moderator role in the claim and the field', async () => {
   expect(await account.getRoles()).toEqual({ claim: 'user', field: 'user' });
 });
 
+it('accepts the email in any case, with spaces around it', async () => {
+  await createAccount('user');
+
+  const { stdout } = await runSetRole('--email', ` ${EMAIL.toUpperCase()} `, '--role', 'moderator');
+
+  expect(stdout).toBe(`The role of ${EMAIL} is now "moderator".\n`);
+});
+
 it('fails with the cause when no account has the email', async () => {
   await expect(runSetRole('--email', EMAIL, '--role', 'moderator')).rejects.toMatchObject({
     code: 1,

@@ -1,25 +1,16 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { defineCallable } from '../core/definitions.js';
-import { runTransaction } from '../core/runTransaction.js';
 import { codeLookupSchema } from '../domain/redemptionCodes.js';
 import { applyPoints } from './applyPoints.js';
-import {
-  createCodeNotFoundRefusal,
-  findRedemptionByCode,
-  createStatusRefusal,
-  summarizeRedemption,
-} from './redemptionDocuments.js';
+import { runCodeTransaction } from './codeLookup.js';
+import { createStatusRefusal, summarizeRedemption } from './redemptionDocuments.js';
 
 /** Cancels an unused code, expired or not: refunds the cost that was paid and returns the unit to stock. */
 export const cancelCode = defineCallable({
   access: 'moderator',
   schema: codeLookupSchema,
-  async handler({ input: { code } }, { firestore, clock }) {
-    const { ref: redemptionReference } = await findRedemptionByCode(firestore, code);
-    return runTransaction(firestore, async (transaction) => {
-      const redemptionSnapshot = await transaction.get(redemptionReference);
-      if (!redemptionSnapshot.exists) return createCodeNotFoundRefusal();
-
+  handler({ input: { code } }, { firestore, clock }) {
+    return runCodeTransaction(firestore, code, async (transaction, redemptionSnapshot) => {
       const nowMs = clock.getNowMs();
       const redemption = redemptionSnapshot.data();
       if (redemption.status === 'cancelled') return summarizeRedemption(redemption, nowMs);

@@ -1,6 +1,7 @@
 import { defineCallable } from '../core/definitions.js';
 import { codeLookupSchema } from '../domain/redemptionCodes.js';
-import { findRedemptionByCode, summarizeRedemption } from './redemptionDocuments.js';
+import { findRedemptionByCode } from './codeLookup.js';
+import { summarizeRedemption } from './redemptionDocuments.js';
 
 export const checkCode = defineCallable({
   access: 'moderator',

@@ -9,38 +9,38 @@ import {
   LEADERBOARD_SIZE,
 } from '../domain/leaderboards.js';
 
-/** Returns the query for the users who compete in `period`, the field that ranks them, and the caller's score. */
-function getCompetition({ firestore, period, user, nowMs }) {
+/** Returns the query for the users who are ranked in `period`, the field that ranks them, and the caller's score. */
+function getRanking({ firestore, period, user, nowMs }) {
   const users = firestore.collection('users');
   if (period === 'allTime') {
-    return { competitors: users, scoreField: 'earnedPoints', ownPoints: user.earnedPoints, resetsAtMs: null };
+    return { usersQuery: users, scoreField: 'earnedPoints', ownPoints: user.earnedPoints, resetsAtMs: null };
   }
   const weekStartMs = getWeekStartMs(nowMs);
   return {
-    competitors: users.where('weekStartMs', '==', weekStartMs),
+    usersQuery: users.where('weekStartMs', '==', weekStartMs),
     scoreField: 'weeklyPoints',
     ownPoints: user.weekStartMs === weekStartMs ? Math.max(user.weeklyPoints, 0) : 0,
     resetsAtMs: getWeekEndMs(nowMs),
   };
 }
 
-function createHigherScoresQuery({ competitors, scoreField }, points) {
-  return competitors.where(scoreField, '>', points).orderBy(scoreField, 'desc');
+function createHigherScoresQuery({ usersQuery, scoreField }, points) {
+  return usersQuery.where(scoreField, '>', points).orderBy(scoreField, 'desc');
 }
 
-async function readTopRows(competition, uid) {
-  const { docs } = await createHigherScoresQuery(competition, 0).limit(LEADERBOARD_SIZE).get();
+async function readTopRows(ranking, uid) {
+  const { docs } = await createHigherScoresQuery(ranking, 0).limit(LEADERBOARD_SIZE).get();
   const rows = docs.map((snapshot) => ({
     displayName: getPublicName(snapshot.data()),
-    points: snapshot.get(competition.scoreField),
+    points: snapshot.get(ranking.scoreField),
     isOwn: snapshot.id === uid,
   }));
   return assignRanks(rows);
 }
 
-async function readOwnRow(competition, user) {
-  const points = competition.ownPoints;
-  const higherScores = await createHigherScoresQuery(competition, points).count().get();
+async function readOwnRow(ranking, user) {
+  const points = ranking.ownPoints;
+  const higherScores = await createHigherScoresQuery(ranking, points).count().get();
   return { displayName: getPublicName(user), points, isOwn: true, rank: higherScores.data().count + 1 };
 }
 
@@ -49,9 +49,9 @@ export const getLeaderboard = defineCallable({
   access: 'user',
   schema: z.object({ period: z.enum(LEADERBOARD_PERIODS) }),
   async handler({ input: { period }, uid, user }, { firestore, clock }) {
-    const competition = getCompetition({ firestore, period, user, nowMs: clock.getNowMs() });
-    const rows = await readTopRows(competition, uid);
-    const ownRow = rows.find((row) => row.isOwn) ?? (await readOwnRow(competition, user));
-    return { rows, ownRow, resetsAtMs: competition.resetsAtMs };
+    const ranking = getRanking({ firestore, period, user, nowMs: clock.getNowMs() });
+    const rows = await readTopRows(ranking, uid);
+    const ownRow = rows.find((row) => row.isOwn) ?? (await readOwnRow(ranking, user));
+    return { rows, ownRow, resetsAtMs: ranking.resetsAtMs };
   },
 });

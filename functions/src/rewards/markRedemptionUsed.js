@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { defineCallable } from '../core/definitions.js';
 import { runTransaction } from '../core/runTransaction.js';
 import { documentIdSchema } from '../domain/commonSchemas.js';
-import { createCodeNotFoundRefusal, recordUse } from './redemptionDocuments.js';
+import { createCodeNotFoundRefusal } from './codeLookup.js';
+import { recordUse } from './redemptionDocuments.js';
 
 /** The owner's "Use now". */
 export const markRedemptionUsed = defineCallable({

@@ -16,7 +16,7 @@ function getRetryResult(redemption, { uid, couponId }) {
   return createRefusal('already-exists', 'redemption_id_conflict', 'redemptionId belongs to another user or coupon');
 }
 
-/** Needs no lock of its own: each sale and cancellation also writes the `users` document, which the caller has locked. */
+/** Needs no lock of its own: each redemption and cancellation also writes `users/{uid}`, which the caller has locked. */
 async function readUserRedemptions(firestore, { uid, couponId }) {
   const query = firestore.collection('redemptions').where('userId', '==', uid).where('couponId', '==', couponId);
   return (await query.get()).docs.map((snapshot) => snapshot.data());
@@ -29,7 +29,7 @@ function reserveCode(transaction, firestore) {
   return code;
 }
 
-async function sellCoupon(transaction, { redemptionId, couponId, expectedCost, uid }, { firestore, clock }) {
+async function recordRedemption(transaction, { redemptionId, couponId, expectedCost, uid }, { firestore, clock }) {
   const [redemptionSnapshot, userSnapshot] = await transaction.getAll(
     firestore.collection('redemptions').doc(redemptionId),
     firestore.collection('users').doc(uid),
@@ -61,10 +61,10 @@ export const redeemCoupon = defineCallable({
   access: 'user',
   schema: z.object({ redemptionId: documentIdSchema, couponId: documentIdSchema, expectedCost: z.int().positive() }),
   async handler({ input, uid }, dependencies) {
-    const runSale = (transaction) => sellCoupon(transaction, { ...input, uid }, dependencies);
+    const runAttempt = (transaction) => recordRedemption(transaction, { ...input, uid }, dependencies);
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
       try {
-        return await runTransaction(dependencies.firestore, runSale);
+        return await runTransaction(dependencies.firestore, runAttempt);
       } catch (error) {
         if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
       }

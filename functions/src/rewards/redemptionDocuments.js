@@ -4,17 +4,6 @@ import { getRedemptionStatus } from '../domain/coupons.js';
 
 const REFUSAL_REASON_BY_STATUS = { used: 'code_already_used', cancelled: 'code_cancelled', expired: 'code_expired' };
 
-export function createCodeNotFoundRefusal() {
-  return createRefusal('not-found', 'code_not_found', 'No redemption matches the code or redemptionId');
-}
-
-/** Returns the snapshot of the redemption with `code`, and throws a refusal when there is none. */
-export async function findRedemptionByCode(firestore, code) {
-  const { docs } = await firestore.collection('redemptions').where('code', '==', code).limit(1).get();
-  if (docs.length === 0) throw createCodeNotFoundRefusal();
-  return docs[0];
-}
-
 /** Returns the fields that the code callables respond with. They omit `userId`: no user sees another's uid. */
 export function summarizeRedemption(redemption, nowMs) {
   const { code, couponId, title, terms, partner, category, cost, validUntil } = redemption;
