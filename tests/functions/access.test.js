@@ -8,6 +8,13 @@ async function createDeletedModerator() {
   return user;
 }
 
+/** Returns a user whose ID token still has the moderator claim. */
+async function createDemotedModerator() {
+  const user = await createTestUser({ role: 'moderator' });
+  await backend.firestore.doc(`users/${user.uid}`).update({ role: 'user' });
+  return user;
+}
+
 it.each([
   {
     callerName: 'a guest',
@@ -22,6 +29,12 @@ it.each([
     reason: 'account_missing',
   },
   { callerName: 'a user', createCaller: createTestUser, accessLevels: ['moderator'], reason: 'not_moderator' },
+  {
+    callerName: 'a demoted moderator',
+    createCaller: createDemotedModerator,
+    accessLevels: ['moderator'],
+    reason: 'not_moderator',
+  },
 ])('refuses $callerName with $reason in every restricted callable', async ({ createCaller, accessLevels, reason }) => {
   const caller = await createCaller();
   const callables = listCallables(({ access }) => accessLevels.includes(access));

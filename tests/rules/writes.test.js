@@ -25,13 +25,19 @@ const SERVER_ONLY_COLLECTIONS = [
   'coupons/existing/edits',
 ];
 
+const COLLECTIONS = [...READABLE_COLLECTIONS, ...SERVER_ONLY_COLLECTIONS];
+
 // Each document names the caller as its owner in every way that a rule checks, so only the operation is at fault.
 describe.each(['guest', 'owner', 'moderator'])('%s', (caller) => {
   const fields = { userId: caller, authorId: caller, active: true };
 
-  it.each([...READABLE_COLLECTIONS, ...SERVER_ONLY_COLLECTIONS])('cannot write %s', async (collectionName) => {
+  beforeAll(() => {
+    const paths = COLLECTIONS.flatMap((name) => [`${name}/existing_${caller}`, `${name}/${caller}`]);
+    return seedDocuments(Object.fromEntries(paths.map((path) => [path, fields])));
+  });
+
+  it.each(COLLECTIONS)('cannot write %s', async (collectionName) => {
     const reference = doc(clients[caller], `${collectionName}/existing_${caller}`);
-    await seedDocuments({ [reference.path]: fields });
 
     await assertFails(setDoc(doc(reference.parent, `new_${caller}`), fields));
     await assertFails(updateDoc(reference, { status: 'ready' }));
@@ -40,7 +46,6 @@ describe.each(['guest', 'owner', 'moderator'])('%s', (caller) => {
 
   it.each(SERVER_ONLY_COLLECTIONS)('cannot read %s', async (collectionName) => {
     const documents = collection(clients[caller], collectionName);
-    await seedDocuments({ [`${collectionName}/${caller}`]: fields });
 
     await assertFails(getDoc(doc(documents, caller)));
     await assertFails(getDocs(query(documents, where('userId', '==', caller))));

@@ -38,12 +38,19 @@ async function createMailer(options) {
   return createSmtpMailer({ host: LOOPBACK_HOST, port, ...account, ...options });
 }
 
-it('authenticates and delivers a mail with a non-Latin subject', async () => {
+it('authenticates with the configured account', async () => {
   const mailer = await createMailer({ requireTls: false });
 
   await mailer.send(MAIL);
 
   expect(logins).toEqual([{ username: 'agadar', password: 'test-password' }]);
+});
+
+it('delivers a mail with a non-Latin subject', async () => {
+  const mailer = await createMailer({ requireTls: false });
+
+  await mailer.send(MAIL);
+
   expect(receivedMails).toEqual([{ recipients: [MAIL.to], subject: MAIL.subject, text: MAIL.text }]);
 });
 

@@ -115,12 +115,19 @@ describe('the send limits', () => {
 });
 
 describe('a failed send', () => {
-  it('counts against no limit and leaves no challenge', async () => {
+  it('counts against no limit', async () => {
     rejectNextMail();
 
     await expect(requestCode(createTestEmail())).rejects.toMatchObject({ reason: 'mail_not_sent' });
 
     expect((await listDocuments('rateLimits')).flatMap((limit) => limit.eventTimesMs)).toEqual([]);
+  });
+
+  it('leaves no challenge', async () => {
+    rejectNextMail();
+
+    await expect(requestCode(createTestEmail())).rejects.toMatchObject({ reason: 'mail_not_sent' });
+
     expect(await listDocuments('signInCodes')).toEqual([]);
   });
 

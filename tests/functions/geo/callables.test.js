@@ -62,10 +62,6 @@ it('reverseGeocode returns no address outside coverage', async () => {
   expect(address).toBeNull();
 });
 
-it('reverseGeocode refuses a guest', async () => {
-  await expect(callAsGuest('reverseGeocode', SAMPLE_TOWN_CENTER)).rejects.toMatchObject({ reason: 'sign_in_required' });
-});
-
 it.each([
   ['findPois', { bounds: getBoundsAround(HEIDELBERG, 500) }],
   ['findNearestPois', HEIDELBERG],

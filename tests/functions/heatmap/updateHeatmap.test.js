@@ -1,16 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import ngeohash from 'ngeohash';
 import { backend, getDocument, listDocuments } from '../../support/backend.js';
+import { runJobAfter } from '../../support/jobs.js';
 import { createTestReport, createTestReports } from '../../support/reports.js';
 
 const RETENTION_MS = 90 * millisecondsInDay;
 
 beforeEach(() => backend.clock.setNowMs(Date.now()));
-
-async function runJobAfter(durationMs) {
-  backend.clock.advanceMs(durationMs);
-  await backend.runJob('updateHeatmap');
-}
 
 function getCenter(geohash) {
   const { latitude, longitude } = ngeohash.decode(geohash);
@@ -51,7 +47,7 @@ it('positions a coarse cell at the weighted centroid of its reports', async () =
 it('keeps the weight of a resolved report until it is 90 days old', async () => {
   const report = await createTestReport({ status: 'resolved' });
 
-  await runJobAfter(RETENTION_MS - 1);
+  await runJobAfter('updateHeatmap', RETENTION_MS - 1);
 
   expect(await getCells(report)).toHaveLength(1);
 });
@@ -60,7 +56,7 @@ it('deletes the tiles of a resolved report that turns 90 days old without any wr
   await createTestReport({ status: 'resolved' });
   await backend.runJob('updateHeatmap');
 
-  await runJobAfter(RETENTION_MS);
+  await runJobAfter('updateHeatmap', RETENTION_MS);
 
   expect(await listDocuments('heatmapTiles')).toEqual([]);
 });
@@ -68,7 +64,7 @@ it('deletes the tiles of a resolved report that turns 90 days old without any wr
 it('keeps the weight of an active report after 90 days', async () => {
   const report = await createTestReport();
 
-  await runJobAfter(2 * RETENTION_MS);
+  await runJobAfter('updateHeatmap', 2 * RETENTION_MS);
 
   expect(await getCells(report)).toHaveLength(1);
 });
@@ -79,7 +75,7 @@ it('ages out a report after another subtile of its tile has been recounted', asy
   const report = await createTestReport({ ...getCenter('svzt3z'), category: 'other' });
   await backend.runJob('updateHeatmap');
 
-  await runJobAfter(RETENTION_MS);
+  await runJobAfter('updateHeatmap', RETENTION_MS);
 
   expect(await getCells(report)).toMatchObject([{ weights: { other: 1 } }]);
 });

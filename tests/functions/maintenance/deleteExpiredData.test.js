@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { backend, callFunction, createTestUser, createTimestamp, listDocuments } from '../../support/backend.js';
+import { runJobAfter } from '../../support/jobs.js';
 import { fetchPhoto, submitTestReport, uploadTestPhoto } from '../../support/reports.js';
 
 const requestSignInCode = () => callFunction(null, 'requestSignInCode', { email: 'a@example.test', language: 'en' });
 
-async function runJobAfter(durationMs) {
-  backend.clock.advanceMs(durationMs);
-  await backend.runJob('deleteExpiredData');
-}
-
 it('deletes the code and the rate limits of an abandoned sign-in', async () => {
   await requestSignInCode();
 
-  await runJobAfter(millisecondsInHour);
+  await runJobAfter('deleteExpiredData', millisecondsInHour);
 
   expect(await listDocuments('signInCodes')).toEqual([]);
   expect(await listDocuments('rateLimits')).toEqual([]);
@@ -22,7 +18,7 @@ it('deletes the code and the rate limits of an abandoned sign-in', async () => {
 it('keeps a sign-in code that is still valid', async () => {
   await requestSignInCode();
 
-  await runJobAfter(60_000);
+  await runJobAfter('deleteExpiredData', 60_000);
 
   expect(await listDocuments('signInCodes')).toHaveLength(1);
 });
@@ -41,7 +37,7 @@ it('deletes more than one page in one run', async () => {
 it('removes an upload that never became a report', async () => {
   const url = await uploadTestPhoto(await createTestUser(), { reportId: randomUUID() });
 
-  await runJobAfter(millisecondsInDay);
+  await runJobAfter('deleteExpiredData', millisecondsInDay);
 
   expect((await fetchPhoto(url)).status).toBe(404);
 });
@@ -49,7 +45,7 @@ it('removes an upload that never became a report', async () => {
 it('keeps the photo of a submitted report', async () => {
   const { photoUrls } = await submitTestReport(await createTestUser(), { photoCount: 1 });
 
-  await runJobAfter(millisecondsInDay);
+  await runJobAfter('deleteExpiredData', millisecondsInDay);
 
   expect((await fetchPhoto(photoUrls[0])).status).toBe(200);
 });

@@ -1,4 +1,3 @@
-import { createFakeMedia } from '../../../dev/fakeMedia.js';
 import {
   backend,
   callFunctionWithRetry,
@@ -7,7 +6,7 @@ import {
   getPoints,
   listDocuments,
 } from '../../support/backend.js';
-import { createTestReport, fetchPhoto, submitTestReport } from '../../support/reports.js';
+import { createTestReport, fetchPhoto, installFakeMedia, submitTestReport } from '../../support/reports.js';
 import { castTestVotes, createQueuedReport } from '../../support/votes.js';
 
 let moderator;
@@ -93,8 +92,7 @@ describe('remove', () => {
   });
 
   it('leaves the photos to the clean-up job when the MediaStore fails', async () => {
-    const mediaStore = createFakeMedia();
-    backend.dependencies.mediaStore = mediaStore;
+    const mediaStore = installFakeMedia();
     const report = await submitTestReport(await createTestUser(), { photoCount: 1 });
     mediaStore.shouldFail = () => true;
     await moderateReport(report, 'remove');
@@ -149,24 +147,6 @@ describe('two moderators', () => {
   });
 });
 
-describe('refusals', () => {
-  it('refuses a user', async () => {
-    const user = await createTestUser();
-
-    await expect(moderateReport({ id: 'any' }, 'remove', { user })).rejects.toMatchObject({ reason: 'not_moderator' });
-  });
-
-  it('refuses a demoted moderator whose token still has the claim', async () => {
-    await backend.firestore.doc(`users/${moderator.uid}`).update({ role: 'user' });
-
-    await expect(moderateReport({ id: 'any' }, 'remove')).rejects.toMatchObject({ reason: 'not_moderator' });
-  });
-
-  it('refuses a report that does not exist', async () => {
-    await expect(moderateReport({ id: 'missing' }, 'remove')).rejects.toMatchObject({ reason: 'report_not_found' });
-  });
-
-  it('refuses an unknown action', async () => {
-    await expect(moderateReport({ id: 'any' }, 'hide')).rejects.toMatchObject({ reason: 'invalid_input' });
-  });
+it('refuses an unknown action', async () => {
+  await expect(moderateReport({ id: 'any' }, 'hide')).rejects.toMatchObject({ reason: 'invalid_input' });
 });

@@ -6,12 +6,17 @@ const TOKEN = 'android:device-1';
 const getPushToken = async (user) => (await getDocument(`users/${user.uid}`)).pushToken;
 
 describe('registerPushToken', () => {
-  it('stores the token and passes it to the PushSender', async () => {
+  it('stores the token', async () => {
     const user = await createTestUser();
 
     await callFunction(user, 'registerPushToken', { token: TOKEN });
 
     expect(await getPushToken(user)).toBe(TOKEN);
+  });
+
+  it('passes the token to the PushSender', async () => {
+    await callFunction(await createTestUser(), 'registerPushToken', { token: TOKEN });
+
     expect(backend.dependencies.pushSender.registeredTokens).toEqual([TOKEN]);
   });
 

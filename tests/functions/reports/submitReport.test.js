@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { SAMPLE_TOWN_CENTER } from '../../../dev/sampleRegion/center.js';
 import { offsetCoordinate } from '../../../functions/src/domain/geometry.js';
+import { REPORT_RATE_LIMIT } from '../../../functions/src/domain/reports.js';
 import { isTransientError } from '../../../utils/errors.js';
 import {
   backend,
@@ -11,7 +12,8 @@ import {
   getPoints,
   listDocuments,
 } from '../../support/backend.js';
-import { createSubmission, createTestReport, recordDailyReports, submitTestReport } from '../../support/reports.js';
+import { recordRateLimitEvents } from '../../support/rateLimits.js';
+import { createSubmission, createTestReport, submitTestReport } from '../../support/reports.js';
 
 const NOW_MS = Date.UTC(2027, 0, 7, 12);
 let user;
@@ -21,7 +23,7 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-function submit(submission) {
+function submitReport(submission) {
   return callFunction(user, 'submitReport', submission);
 }
 
@@ -31,7 +33,7 @@ function submit(submission) {
  */
 async function submitSimultaneously(submissions) {
   const getOutcome = (submission) =>
-    submit(submission).then(
+    submitReport(submission).then(
       (result) => result.submissionResult,
       (error) => (isTransientError(error) ? 'transient' : error.reason),
     );
@@ -42,27 +44,27 @@ async function submitSimultaneously(submissions) {
   return outcomes;
 }
 
-async function submitAndRead(fields) {
+async function submitAndReadReport(fields) {
   const { id } = await submitTestReport(user, fields);
   return { id, ...(await getDocument(`reports/${id}`)) };
 }
 
 describe('a new report', () => {
   it('is stored with its author, position and trimmed note', async () => {
-    const report = await submitAndRead({ lat: 57.64911, lng: 10.40744, note: ' Deep hole ' });
+    const report = await submitAndReadReport({ lat: 57.64911, lng: 10.40744, note: ' Deep hole ' });
 
     expect(report).toMatchObject({ authorId: user.uid, status: 'active', geohash: 'u4pruydqqv', note: 'Deep hole' });
   });
 
   it('earns 10 points', async () => {
-    const report = await submitAndRead();
+    const report = await submitAndReadReport();
 
     expect(report.earnedPoints).toBe(10);
     expect(await getPoints(user)).toBe(10);
   });
 
   it('has a public copy without the private fields', async () => {
-    const { id, authorId, flagCount, earnedPoints, updatedAt, ...publicFields } = await submitAndRead();
+    const { id, authorId, flagCount, earnedPoints, updatedAt, ...publicFields } = await submitAndReadReport();
 
     expect(await getDocument(`publicReports/${id}`)).toEqual({ ...publicFields, isAuthorDeleted: false });
   });
@@ -71,19 +73,19 @@ describe('a new report', () => {
     [60_000, NOW_MS - 60_000],
     [-60_000, NOW_MS],
   ])('with captureAgeMs %d is dated %d', async (captureAgeMs, expectedCreatedAtMs) => {
-    const report = await submitAndRead({ captureAgeMs });
+    const report = await submitAndReadReport({ captureAgeMs });
 
     expect(report.createdAt.toMillis()).toBe(expectedCreatedAtMs);
   });
 
   it('of an accident expires 6 hours after its capture', async () => {
-    const report = await submitAndRead({ category: 'accident', captureAgeMs: millisecondsInHour });
+    const report = await submitAndReadReport({ category: 'accident', captureAgeMs: millisecondsInHour });
 
     expect(report.expiresAt.toMillis()).toBe(NOW_MS + 5 * millisecondsInHour);
   });
 
   it('of an accident that arrives after 6 hours is resolved and earns nothing', async () => {
-    const report = await submitAndRead({ category: 'accident', captureAgeMs: 6 * millisecondsInHour });
+    const report = await submitAndReadReport({ category: 'accident', captureAgeMs: 6 * millisecondsInHour });
 
     expect(report.status).toBe('resolved');
     expect(await listDocuments('publicReports')).toEqual([]);
@@ -99,30 +101,32 @@ it.each([
   { reportId: 'a/b' },
   { captureAgeMs: 1e18 },
 ])('refuses invalid input %#', async (fields) => {
-  await expect(submit(createSubmission(fields))).rejects.toMatchObject({ reason: 'invalid_input' });
+  await expect(submitReport(createSubmission(fields))).rejects.toMatchObject({ reason: 'invalid_input' });
 });
 
 describe('a repeated reportId', () => {
   it('succeeds without a second report or more points', async () => {
     const submission = createSubmission();
-    await submit(submission);
+    await submitReport(submission);
 
-    expect(await submit(submission)).toEqual({ submissionResult: 'created', reportId: submission.reportId });
+    expect(await submitReport(submission)).toEqual({ submissionResult: 'created', reportId: submission.reportId });
     expect(await getPoints(user)).toBe(10);
   });
 
   it('is refused for another user', async () => {
     const report = await createTestReport();
 
-    await expect(submit(createSubmission({ reportId: report.id }))).rejects.toMatchObject({ reason: 'not_author' });
+    await expect(submitReport(createSubmission({ reportId: report.id }))).rejects.toMatchObject({
+      reason: 'not_author',
+    });
   });
 
   it('does not restore a deleted report', async () => {
     const submission = createSubmission();
-    await submit(submission);
+    await submitReport(submission);
     await callFunction(user, 'deleteReport', { reportId: submission.reportId });
 
-    await submit(submission);
+    await submitReport(submission);
 
     expect(await listDocuments('reports')).toEqual([]);
   });
@@ -132,11 +136,11 @@ describe('the duplicate check', () => {
   it('returns the existing report 24 m away and stores nothing', async () => {
     const existing = await createTestReport(offsetCoordinate(SAMPLE_TOWN_CENTER, { northM: 24 }));
 
-    expect(await submit(createSubmission())).toEqual({ submissionResult: 'duplicate', reportId: existing.id });
+    expect(await submitReport(createSubmission())).toEqual({ submissionResult: 'duplicate', reportId: existing.id });
     expect(await listDocuments('reports')).toHaveLength(1);
   });
 
-  it('lets only one of two simultaneous submissions at the same spot through', async () => {
+  it('accepts one of two simultaneous submissions at the same coordinate', async () => {
     const users = [user, await createTestUser()];
 
     const results = await Promise.all(
@@ -149,7 +153,7 @@ describe('the duplicate check', () => {
   it('matches across the antimeridian', async () => {
     await createTestReport({ lat: -16.8, lng: 179.99995 });
 
-    const { submissionResult } = await submit(createSubmission({ lat: -16.8, lng: -179.99995 }));
+    const { submissionResult } = await submitReport(createSubmission({ lat: -16.8, lng: -179.99995 }));
 
     expect(submissionResult).toBe('duplicate');
   });
@@ -160,47 +164,47 @@ describe('the duplicate check', () => {
     await createTestReport({ status: 'resolved' });
     await createTestReport({ category: 'other' });
 
-    expect(await submit(createSubmission())).toMatchObject({ submissionResult: 'created' });
+    expect(await submitReport(createSubmission())).toMatchObject({ submissionResult: 'created' });
   });
 
   it("gives points for filing anyway beside another user's report", async () => {
     await createTestReport();
 
-    expect(await submitAndRead({ allowDuplicate: true })).toMatchObject({ status: 'active', earnedPoints: 10 });
+    expect(await submitAndReadReport({ allowDuplicate: true })).toMatchObject({ status: 'active', earnedPoints: 10 });
   });
 
   it("gives no points for filing anyway beside the user's own report", async () => {
     await createTestReport({ authorId: user.uid });
 
-    expect(await submitAndRead({ allowDuplicate: true })).toMatchObject({ status: 'active', earnedPoints: 0 });
+    expect(await submitAndReadReport({ allowDuplicate: true })).toMatchObject({ status: 'active', earnedPoints: 0 });
     expect(await getPoints(user)).toBe(0);
   });
 });
 
 describe('the daily limit', () => {
   it('refuses the 21st report until the oldest is 24 hours old', async () => {
-    await recordDailyReports(user, 20);
+    await recordRateLimitEvents(user, REPORT_RATE_LIMIT, 20);
     backend.clock.advanceMs(23 * millisecondsInHour);
 
-    await expect(submit(createSubmission())).rejects.toMatchObject({
+    await expect(submitReport(createSubmission())).rejects.toMatchObject({
       details: { reason: 'daily_limit_reached', retryAfterMs: millisecondsInHour },
     });
   });
 
   it('accepts a retry of the 20th report', async () => {
-    await recordDailyReports(user, 19);
+    await recordRateLimitEvents(user, REPORT_RATE_LIMIT, 19);
     const submission = createSubmission();
-    await submit(submission);
+    await submitReport(submission);
 
-    expect(await submit(submission)).toMatchObject({ submissionResult: 'created' });
+    expect(await submitReport(submission)).toMatchObject({ submissionResult: 'created' });
   });
 
   it('counts a backdated report that was deleted', async () => {
-    await recordDailyReports(user, 19);
+    await recordRateLimitEvents(user, REPORT_RATE_LIMIT, 19);
     const { id } = await submitTestReport(user, { captureAgeMs: 48 * millisecondsInHour });
     await callFunction(user, 'deleteReport', { reportId: id });
 
-    await expect(submit(createSubmission())).rejects.toMatchObject({ reason: 'daily_limit_reached' });
+    await expect(submitReport(createSubmission())).rejects.toMatchObject({ reason: 'daily_limit_reached' });
   });
 
   it('turns 30 simultaneous submissions into exactly 20 reports and 200 points', async () => {

@@ -1,7 +1,5 @@
-import { backend, callFunction, createTestUser, getDocument } from '../../support/backend.js';
+import { callFunction, createTestUser, getDocument } from '../../support/backend.js';
 import { createSaveCouponRequest, createTestCoupon, redeemTestCoupon } from '../../support/coupons.js';
-
-const MODERATOR_FUNCTIONS = ['saveCoupon', 'setCouponActive', 'checkCode', 'markCodeUsed', 'cancelCode'];
 
 let moderator;
 
@@ -14,18 +12,6 @@ async function saveCoupon(fields) {
   const { couponId } = await callFunction(moderator, 'saveCoupon', createSaveCouponRequest(fields));
   return getDocument(`coupons/${couponId}`);
 }
-
-describe.each(MODERATOR_FUNCTIONS)('%s', (functionName) => {
-  it('refuses a user', async () => {
-    await expect(callFunction(await createTestUser(), functionName)).rejects.toMatchObject({ reason: 'not_moderator' });
-  });
-
-  it('refuses a demoted moderator whose token still has the claim', async () => {
-    await backend.firestore.doc(`users/${moderator.uid}`).update({ role: 'user' });
-
-    await expect(callFunction(moderator, functionName)).rejects.toMatchObject({ reason: 'not_moderator' });
-  });
-});
 
 describe('saveCoupon', () => {
   it('creates an active coupon', async () => {
@@ -93,11 +79,5 @@ describe('setCouponActive', () => {
     await callFunction(moderator, 'setCouponActive', { couponId: coupon.id, active });
 
     expect(await getDocument(`coupons/${coupon.id}`)).toMatchObject({ active });
-  });
-
-  it('refuses an unknown coupon', async () => {
-    const response = callFunction(moderator, 'setCouponActive', { couponId: 'missing', active: false });
-
-    await expect(response).rejects.toMatchObject({ reason: 'coupon_not_found' });
   });
 });

@@ -18,7 +18,7 @@ async function changePoints(delta, reason = 'report', nowMs = WEEK_START_MS) {
   });
 }
 
-async function createCompetitors(scores) {
+async function createRankedUsers(scores) {
   const batch = backend.firestore.batch();
   for (const [index, score] of scores.entries()) {
     const fields = {
@@ -27,7 +27,7 @@ async function createCompetitors(scores) {
       weeklyPoints: score,
       weekStartMs: WEEK_START_MS,
     };
-    batch.set(backend.firestore.doc(`users/competitor-${index}`), fields);
+    batch.set(backend.firestore.doc(`users/user-${index}`), fields);
   }
   await batch.commit();
 }
@@ -38,7 +38,7 @@ function getLeaderboard(period) {
 
 describe.each(['weekly', 'allTime'])('the %s leaderboard', (period) => {
   it('lists public fields only, with a shared rank for ties', async () => {
-    await createCompetitors([20, 20]);
+    await createRankedUsers([20, 20]);
     await changePoints(10);
 
     expect((await getLeaderboard(period)).rows).toEqual([
@@ -49,7 +49,7 @@ describe.each(['weekly', 'allTime'])('the %s leaderboard', (period) => {
   });
 
   it('returns the own rank below the top 50', async () => {
-    await createCompetitors([...Array(60).fill(20), 10, 5]);
+    await createRankedUsers([...Array(60).fill(20), 10, 5]);
     await changePoints(10);
 
     const { rows, ownRow } = await getLeaderboard(period);
@@ -77,10 +77,16 @@ describe.each(['weekly', 'allTime'])('the %s leaderboard', (period) => {
   });
 });
 
-it('ranks a user without points last, and does not list them', async () => {
-  await createCompetitors([20]);
+it('ranks a user without points last', async () => {
+  await createRankedUsers([20]);
 
-  expect(await getLeaderboard('weekly')).toMatchObject({ rows: [{ isOwn: false }], ownRow: { rank: 2, points: 0 } });
+  expect((await getLeaderboard('weekly')).ownRow).toMatchObject({ rank: 2, points: 0 });
+});
+
+it('does not list a user without points', async () => {
+  await createRankedUsers([20]);
+
+  expect((await getLeaderboard('weekly')).rows).toMatchObject([{ isOwn: false }]);
 });
 
 it('empties the weekly leaderboard at resetsAtMs', async () => {

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
+import { sumValues } from '../../../functions/src/core/collections.js';
 import { calculateLevel } from '../../../functions/src/domain/points.js';
-import { callFunction, createTestUser, getDocument, listDocuments } from '../../support/backend.js';
+import { backend, callFunction, createTestUser, getDocument } from '../../support/backend.js';
 import { createTestCoupon, redeemTestCoupon } from '../../support/coupons.js';
 import { submitTestReport } from '../../support/reports.js';
+import { createTestUsers } from '../../support/votes.js';
 
 const COUPON_COST = 9;
+const MAX_OPERATION_COUNT = 10;
 
 /** Each operation calls the server when its precondition holds, and returns the change that it requested. */
 const OPERATIONS = {
@@ -13,10 +16,10 @@ const OPERATIONS = {
     reports.push({ id, points: 10, isDeleted: false });
     return 10;
   },
-  async confirm({ reports }) {
+  async confirm({ reports, unusedVoters }) {
     const report = reports.findLast(({ isDeleted }) => !isDeleted);
     if (!report) return 0;
-    await callFunction(await createTestUser(), 'castVote', { reportId: report.id, kind: 'confirm' });
+    await callFunction(unusedVoters.pop(), 'castVote', { reportId: report.id, kind: 'confirm' });
     report.points += 2;
     return 2;
   },
@@ -42,23 +45,39 @@ const OPERATIONS = {
   },
 };
 
+async function readLedgerSum(user) {
+  const entries = await backend.firestore.collection('pointsEntries').where('userId', '==', user.uid).get();
+  return sumValues(entries.docs.map((entry) => entry.get('delta')));
+}
+
 it('keeps the balance at or above 0 and equal to the sum of the ledger', async () => {
   const moderator = await createTestUser({ role: 'moderator' });
+  const voters = await createTestUsers(MAX_OPERATION_COUNT);
   const coupon = await createTestCoupon({ cost: COUPON_COST, stock: 1000 });
-  const sequenceArbitrary = fc.array(fc.constantFrom(...Object.keys(OPERATIONS)), { minLength: 6, maxLength: 10 });
+  const sequenceArbitrary = fc.array(fc.constantFrom(...Object.keys(OPERATIONS)), {
+    minLength: 6,
+    maxLength: MAX_OPERATION_COUNT,
+  });
   const sequenceThatReachesZero = ['confirm', 'redeem', 'delete', 'refund'];
 
   await fc.assert(
     fc.asyncProperty(sequenceArbitrary, async (operationNames) => {
-      const model = { author: await createTestUser(), moderator, coupon, reports: [], codes: [], expectedBalance: 0 };
+      const model = {
+        author: await createTestUser(),
+        moderator,
+        unusedVoters: [...voters],
+        coupon,
+        reports: [],
+        codes: [],
+        expectedBalance: 0,
+      };
       for (const operationName of ['report', ...operationNames]) {
         const delta = await OPERATIONS[operationName](model);
         model.expectedBalance = Math.max(model.expectedBalance + delta, 0);
 
         const { points, level } = await getDocument(`users/${model.author.uid}`);
-        const entries = (await listDocuments('pointsEntries')).filter(({ userId }) => userId === model.author.uid);
         expect(points).toBe(model.expectedBalance);
-        expect(entries.reduce((sum, entry) => sum + entry.delta, 0)).toBe(points);
+        expect(await readLedgerSum(model.author)).toBe(points);
         expect(level).toBe(calculateLevel(points));
       }
     }),

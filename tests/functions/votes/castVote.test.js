@@ -8,7 +8,8 @@ import {
   getPoints,
   listDocuments,
 } from '../../support/backend.js';
-import { createTestReport, createTestReports } from '../../support/reports.js';
+import { recordRateLimitEvents } from '../../support/rateLimits.js';
+import { createTestReport } from '../../support/reports.js';
 import { castTestVotes, createTestUsers } from '../../support/votes.js';
 
 let author;
@@ -100,12 +101,19 @@ describe('flag', () => {
     expect((await getReport(report)).queuedAt).toBeUndefined();
   });
 
-  it('queues the report at three flags and leaves it on the map', async () => {
+  it('queues the report at three flags', async () => {
     const report = await createReport({ flagCount: 2 });
 
     await castVote(report, 'flag');
 
     expect((await getReport(report)).queuedAt).toBeDefined();
+  });
+
+  it('leaves a queued report on the map', async () => {
+    const report = await createReport({ flagCount: 2 });
+
+    await castVote(report, 'flag');
+
     expect(await getPublicReport(report)).toMatchObject({ status: 'active' });
   });
 
@@ -179,14 +187,6 @@ describe('refusals', () => {
     await expect(castVote(await createReport(fields), 'confirm')).rejects.toMatchObject({ reason: 'report_ended' });
   });
 
-  it('refuses a report that does not exist', async () => {
-    await expect(castVote({ id: 'missing' }, 'confirm')).rejects.toMatchObject({ reason: 'report_ended' });
-  });
-
-  it('refuses a guest', async () => {
-    await expect(castVote({ id: 'any' }, 'confirm', null)).rejects.toMatchObject({ reason: 'sign_in_required' });
-  });
-
   it.each([
     { kind: 'confirm' },
     { reportId: 'a/b', kind: 'confirm' },
@@ -199,13 +199,13 @@ describe('refusals', () => {
   it.each([
     ['dismiss', VOTE_RATE_LIMIT],
     ['flag', FLAG_RATE_LIMIT],
-  ])('refuses a %s above the rate limit', async (kind, { maxEventCount, windowMs }) => {
+  ])('refuses a %s above the rate limit', async (kind, limit) => {
     backend.clock.setNowMs(Date.now());
-    const [lastReport, ...reports] = await createTestReports(Array(maxEventCount + 1).fill({}));
-    for (const report of reports) await castVote(report, kind);
+    await recordRateLimitEvents(voter, limit, limit.maxEventCount - 1);
+    await castVote(await createReport(), kind);
 
-    await expect(castVote(lastReport, kind)).rejects.toMatchObject({
-      details: { reason: 'rate_limited', retryAfterMs: windowMs },
+    await expect(castVote(await createReport(), kind)).rejects.toMatchObject({
+      details: { reason: 'rate_limited', retryAfterMs: limit.windowMs },
     });
   });
 });

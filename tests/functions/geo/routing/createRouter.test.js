@@ -1,9 +1,9 @@
-import { mkdtemp, readdir, rename, rm } from 'node:fs/promises';
-import os from 'node:os';
+import { readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import fc from 'fast-check';
 import { decodeRoute } from '../../../../services/routes.js';
 import { createCoordinate } from '../../../support/driveFixtures.js';
+import { createTemporaryDirectory } from '../../../support/regions.js';
 import { countHazards } from '../../../support/routes.js';
 import {
   CENTRAL_BRIDGE,
@@ -22,15 +22,13 @@ beforeAll(async () => {
   const { SAMPLE_EXTRACT_PATH } = await testHost.importModule('dev/sampleRegion/extractPath.js');
   const { buildRoadGraph } = await testHost.importModule('scripts/geo/buildRoadGraph.js');
   const { createRouter } = await testHost.importModule('functions/src/geo/routing/createRouter.js');
-  workDirectory = await mkdtemp(path.join(os.tmpdir(), 'agadar-router-'));
+  workDirectory = await createTemporaryDirectory();
   const buildDirectory = path.join(workDirectory, 'built region');
   const regionDirectory = path.join(workDirectory, 'deployed region');
   await buildRoadGraph({ extractPath: SAMPLE_EXTRACT_PATH, regionDirectory: buildDirectory });
   await rename(buildDirectory, regionDirectory);
   router = await createRouter({ regionDirectory });
 });
-
-afterAll(() => rm(workDirectory, { recursive: true }));
 
 function getMiddleCoordinate(route) {
   const { coordinates } = decodeRoute(route);
