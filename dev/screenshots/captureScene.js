@@ -24,7 +24,7 @@ async function createStorageEntries(scene, variant, auth) {
 /**
  * Opens `scene` in a new browser context and returns `{ image, errors }`. A scene is
  * `{ name, path, login?, position?, permissions?, storage?, prepare({ page, t, pressControl, dependencies }) }`, where
- * `prepare` waits for the content and performs any steps.
+ * `prepare` waits for the content and performs any steps. An optional `cleanUp({ dependencies })` restores the seed.
  */
 export async function captureScene({ browser, scene, variant, dependencies }) {
   const localStorage = await createStorageEntries(scene, variant, dependencies.auth);
@@ -59,5 +59,6 @@ export async function captureScene({ browser, scene, variant, dependencies }) {
   await page.evaluate(() => window.dispatchEvent(new Event('pagehide')));
   await page.waitForTimeout(DISCONNECT_DURATION_MS);
   await context.close();
+  await scene.cleanUp?.({ dependencies });
   return { image, errors };
 }
