@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { createCouponStore, createRedemptionStore } from '../services/rewardsStores.js';
+import { getLoadStatus } from '../utils/loadStatus.js';
 import { useAuth } from './AuthContext.jsx';
 import { useIsOnline } from './ConnectivityContext.jsx';
 import { useServices } from './ServicesContext.jsx';
@@ -36,6 +37,7 @@ export function useRewardsRecords(storeName) {
   const { stores, retry } = useContext(RewardsContext);
   const store = stores[storeName];
   const { records, isUnreachable } = useStore(store);
-  const pendingStatus = useIsOnline() && !isUnreachable ? 'loading' : 'error';
-  return { records: records ?? NO_RECORDS, status: records ? 'ready' : pendingStatus, retry, store };
+  const isOnline = useIsOnline();
+  const status = getLoadStatus({ isLoaded: records !== null, hasFailed: isUnreachable || !isOnline });
+  return { records: records ?? NO_RECORDS, status, retry, store };
 }

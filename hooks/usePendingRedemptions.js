@@ -14,14 +14,20 @@ export function usePendingRedemptions() {
   const [pendingIdByCouponId, setPendingIds] = useStoredState(storageKey, {});
   const { redemptions } = useRedemptions();
 
+  // `pendingIdByCouponId` is empty while it loads, so each change starts from the stored value.
+  async function readPendingIds() {
+    return (await readJson(storageKey)) ?? {};
+  }
+
   async function reserveRedemptionId(couponId) {
-    const pendingIds = { [couponId]: randomUUID(), ...(await readJson(storageKey)) };
-    await setPendingIds(pendingIds);
-    return pendingIds[couponId];
+    const pendingIds = await readPendingIds();
+    const redemptionId = pendingIds[couponId] ?? randomUUID();
+    await setPendingIds({ ...pendingIds, [couponId]: redemptionId });
+    return redemptionId;
   }
 
   async function releaseRedemptionId(redemptionId) {
-    const pendingEntries = Object.entries((await readJson(storageKey)) ?? {});
+    const pendingEntries = Object.entries(await readPendingIds());
     await setPendingIds(Object.fromEntries(pendingEntries.filter(([, pendingId]) => pendingId !== redemptionId)));
   }
 

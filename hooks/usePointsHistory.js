@@ -2,9 +2,13 @@ import useSWRInfinite from 'swr/infinite';
 import { useAuth } from '../context/AuthContext.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
 import { fetchPointsEntries, POINTS_PAGE_SIZE } from '../services/pointsEntries.js';
+import { getLoadStatus } from '../utils/loadStatus.js';
 import { addRunningBalances } from '../utils/rewardLists.js';
 
-/** Returns the loaded pages of the user's ledger. The balance is part of the key, so a change reloads them. */
+/**
+ * Returns the loaded pages of the user's ledger. `status` is `ready` once the last page has loaded. The balance is part
+ * of the key, so a change reloads the pages.
+ */
 export function usePointsHistory() {
   const { firestore } = useServices().backend;
   const { uid, profile } = useAuth();
@@ -34,7 +38,7 @@ export function usePointsHistory() {
 
   return {
     entries: addRunningBalances(pages?.flat() ?? [], profile.points),
-    isComplete: Boolean(pages) && !hasNextPage,
+    status: getLoadStatus({ isLoaded: Boolean(pages) && !hasNextPage, hasFailed: Boolean(error) }),
     error,
     loadNextPage,
     retry: () => mutate(),

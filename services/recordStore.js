@@ -10,15 +10,18 @@ export function createRecordStore({ recordsQuery, readRecords, writeRecords }) {
   return createStore((set, get) => ({
     records: null,
     isUnreachable: false,
+    isSubscribed: false,
 
-    setRecords(records) {
+    async setRecords(records) {
+      // A response that arrives after sign-out must not put the erased records back on the phone.
+      if (!get().isSubscribed) return;
       set({ records });
-      return writeRecords(records);
+      await writeRecords(records);
     },
 
     /** Returns the function that unsubscribes. */
     subscribeToServer() {
-      set({ isUnreachable: false });
+      set({ isUnreachable: false, isSubscribed: true });
       readRecords().then((storedRecords) => set(({ records }) => ({ records: records ?? storedRecords })));
 
       function handleSnapshot({ docs, metadata }) {
@@ -27,7 +30,12 @@ export function createRecordStore({ recordsQuery, readRecords, writeRecords }) {
         if (!metadata.fromCache) get().setRecords(docs.map(convertSnapshot));
       }
       const handleError = () => set({ isUnreachable: true });
-      return onSnapshot(recordsQuery, { includeMetadataChanges: true }, handleSnapshot, handleError);
+      const removeListener = onSnapshot(recordsQuery, { includeMetadataChanges: true }, handleSnapshot, handleError);
+
+      return () => {
+        removeListener();
+        set({ isSubscribed: false });
+      };
     },
   }));
 }

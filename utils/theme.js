@@ -33,3 +33,12 @@ export const THEME_COLORS = {
 /** Shadows of the controls that float above the map or a list. */
 export const FLOATING_SHADOW = { boxShadow: '0 4px 12px rgba(15, 23, 42, 0.16)' };
 export const ACCENT_SHADOW = { boxShadow: '0 6px 18px rgba(37, 99, 235, 0.45)' };
+
+/** The colours of the gradient card and of medals, which are the same in both themes. */
+export const REWARD_COLORS = {
+  gradientEnd: '#4338ca',
+  gold: '#fbbf24',
+  silver: '#94a3b8',
+  bronze: '#d97706',
+  medalText: '#0f172a',
+};

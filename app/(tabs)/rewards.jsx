@@ -36,7 +36,7 @@ function Rewards({ screenProps }) {
         {...screenProps}
         isScrollable={false}
         headerAction={
-          <IconButton icon="history" label={t('rewards.openHistory')} onPress={() => router.push('/points')} />
+          <IconButton icon="history" label={t('rewards.openHistory')} onPress={() => router.navigate('/points')} />
         }
       >
         {section === 'coupons' && <CouponList header={header} onRedeem={setSelectedCoupon} />}

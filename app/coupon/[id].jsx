@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CouponDetail } from '../../components/rewards/CouponDetail.jsx';
-import { RecordsState } from '../../components/rewards/RecordsState.jsx';
 import { SignedInOnly } from '../../components/shell/SignedInOnly.jsx';
+import { RecordsState } from '../../components/ui/RecordsState.jsx';
 import { Screen } from '../../components/ui/Screen.jsx';
 import { useCoupons } from '../../hooks/useCoupons.js';
 

@@ -1,38 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodePanel } from '../../components/rewards/CodePanel.jsx';
-import { MarkUsedButton } from '../../components/rewards/MarkUsedButton.jsx';
-import { OfferDetails } from '../../components/rewards/OfferDetails.jsx';
-import { RecordsState } from '../../components/rewards/RecordsState.jsx';
+import { RedemptionDetail } from '../../components/rewards/RedemptionDetail.jsx';
 import { SignedInOnly } from '../../components/shell/SignedInOnly.jsx';
+import { RecordsState } from '../../components/ui/RecordsState.jsx';
 import { Screen } from '../../components/ui/Screen.jsx';
-import { getRedemptionStatus } from '../../functions/src/domain/coupons.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { usePendingRedemptions } from '../../hooks/usePendingRedemptions.js';
 import { useRedemptions } from '../../hooks/useRedemptions.js';
-
-function RedemptionDetail({ redemption }) {
-  const { t } = useTranslation();
-  const nowMs = useNowMs();
-  const status = getRedemptionStatus(redemption, nowMs);
-  const releaseRedemptionId = useEffectEvent(usePendingRedemptions().releaseRedemptionId);
-
-  useEffect(() => {
-    releaseRedemptionId(redemption.id);
-  }, [redemption.id]);
-
-  return (
-    <Screen
-      label={t(`redemption.status.${status}`)}
-      title={t('redemption.title')}
-      footer={status === 'ready' && <MarkUsedButton redemptionId={redemption.id} />}
-    >
-      <CodePanel redemption={redemption} status={status} nowMs={nowMs} />
-      <OfferDetails offer={redemption} />
-    </Screen>
-  );
-}
 
 export default function RedemptionScreen() {
   const { t } = useTranslation();

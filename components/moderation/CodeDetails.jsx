@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
-import { getLocalizedText } from '../../functions/src/domain/coupons.js';
+import { useFormat } from '../../context/LanguageContext.jsx';
 import { CodeText } from '../rewards/CodeText.jsx';
 import { OfferPanel } from '../rewards/OfferPanel.jsx';
 import { REDEMPTION_STATUS_STYLES } from '../rewards/RedemptionStatusBadge.jsx';
+import { TermsRow } from '../rewards/TermsRow.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
-import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 
 /** What a code was bought for, its status and its history. It never names the code's owner. */
 export function CodeDetails({ redemption }) {
   const { t } = useTranslation();
-  const { language } = useLanguage();
   const { formatCalendarDate, formatDateTime, formatNumber } = useFormat();
   const { createdAtMs, usedAtMs, cancelledAtMs } = redemption;
-  const terms = getLocalizedText(redemption.terms, language);
   const details = [
     { label: t('codeCheck.usedAt'), value: usedAtMs && formatDateTime(usedAtMs) },
     { label: t('codeCheck.cancelledAt'), value: cancelledAtMs && formatDateTime(cancelledAtMs) },
@@ -31,7 +28,7 @@ export function CodeDetails({ redemption }) {
       <Text aria-live="polite" variant="subheading" tone={statusStyle.tone} align="center">
         {t(`redemption.status.${redemption.status}`)}
       </Text>
-      <CodeText code={redemption.code} />
+      <CodeText code={redemption.code} isValid={redemption.status === 'ready'} />
     </>
   );
 
@@ -47,9 +44,7 @@ export function CodeDetails({ redemption }) {
           ))}
         </View>
       </OfferPanel>
-      {Boolean(terms) && (
-        <Row icon="text-box-outline" iconTone="secondary" title={t('couponEditor.terms')} subtitle={terms} />
-      )}
+      <TermsRow offer={redemption} />
     </>
   );
 }

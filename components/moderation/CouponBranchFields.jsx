@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { COUPON_LIMITS } from '../../functions/src/domain/couponSchemas.js';
 import { showToast } from '../../services/toast.js';
-import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { LocationPicker } from '../search/LocationPicker.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
@@ -52,7 +52,7 @@ export function CouponBranchFields({ control }) {
           name={`branches.${index}.name`}
           label={t('couponEditor.branchName', { number: index + 1 })}
           isLabelHidden
-          hint={branch.address ?? isolateLeftToRight(formatCoordinate(branch))}
+          hint={getLocationText(branch)}
           icon="map-marker"
           trailing={renderRemoveButton(index)}
         />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../context/ConnectivityContext.jsx';
-import { useModeratorAction } from '../../hooks/useModeratorAction.js';
+import { useServerAction } from '../../hooks/useServerAction.js';
 import { Button } from '../ui/Button.jsx';
 import { Card } from '../ui/Card.jsx';
 import { SectionLabel } from '../ui/SectionLabel.jsx';
@@ -10,17 +10,17 @@ import { CouponTotals } from './CouponTotals.jsx';
 export function CouponSalesCard({ coupon }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { runAction, pendingActionName } = useModeratorAction();
+  const { runAction, pendingActionName } = useServerAction();
   const name = coupon.active ? 'retire' : 'reactivate';
   const retirementConfirmation = {
     icon: 'tag-off',
     tone: 'danger',
     title: t('couponEditor.retire.title'),
     message: t('couponEditor.retire.message'),
+    confirmLabel: t('couponEditor.retire.label'),
   };
   const action = {
     name,
-    label: t(`couponEditor.${name}.label`),
     functionName: 'setCouponActive',
     request: { couponId: coupon.id, active: !coupon.active },
     successTitle: t(`couponEditor.${name}.done`),
@@ -33,7 +33,7 @@ export function CouponSalesCard({ coupon }) {
       <Card className="gap-3">
         <CouponTotals coupon={coupon} />
         <Button
-          label={action.label}
+          label={t(`couponEditor.${name}.label`)}
           variant={coupon.active ? 'danger' : 'secondary'}
           isCompact
           isLoading={pendingActionName !== null}

@@ -8,6 +8,9 @@ import { getFontFamily } from '../ui/fonts.js';
 import { SectionLabel } from '../ui/SectionLabel.jsx';
 import { FormTextField } from './FormTextField.jsx';
 
+/** The error of a missing title belongs to all languages, so typing in any one of them validates it again. */
+const TITLE_RULES = { deps: ['title'] };
+
 /** The title and terms, edited one `language` at a time. Each language's chip shows whether it has a title or an error. */
 export function CouponTextFields({ control, language, onLanguageChange }) {
   const { t } = useTranslation();
@@ -39,6 +42,7 @@ export function CouponTextFields({ control, language, onLanguageChange }) {
         <FormTextField
           control={control}
           name={`title.${language}`}
+          rules={TITLE_RULES}
           label={t('couponEditor.title')}
           hint={t('couponEditor.fallbackHint')}
           error={getFieldErrorText(errors.title?.[language] ?? errors.title, t)}

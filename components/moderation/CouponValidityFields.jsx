@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { getFieldErrorText } from '../../utils/couponForm.js';
+import { FieldError } from '../ui/FieldError.jsx';
 import { Row } from '../ui/Row.jsx';
 import { SectionLabel } from '../ui/SectionLabel.jsx';
-import { Text } from '../ui/Text.jsx';
 import { FormTextField } from './FormTextField.jsx';
 
 /** The coupon's last day, and the time zone in which that day ends. */
@@ -37,11 +37,7 @@ export function CouponValidityFields({ control }) {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      {fieldState.error && (
-        <Text role="alert" variant="caption" tone="danger">
-          {getFieldErrorText(fieldState.error, t)}
-        </Text>
-      )}
+      <FieldError message={getFieldErrorText(fieldState.error, t)} />
       <FormTextField
         control={control}
         name="timeZone"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../context/ConnectivityContext.jsx';
-import { useModeratorAction } from '../../hooks/useModeratorAction.js';
+import { useServerAction } from '../../hooks/useServerAction.js';
 import { Button } from '../ui/Button.jsx';
 
 const ACTION_VARIANTS = { remove: 'danger', resolve: 'secondary', keep: 'primary' };
@@ -10,19 +10,19 @@ const ACTION_VARIANTS = { remove: 'danger', resolve: 'secondary', keep: 'primary
 export function DecisionButtons({ reportId, isQueueDecision = true }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { runAction, pendingActionName } = useModeratorAction();
+  const { runAction, pendingActionName } = useServerAction();
   const actions = isQueueDecision ? ['remove', 'resolve', 'keep'] : ['remove', 'resolve'];
   const removalConfirmation = {
     icon: 'delete',
     tone: 'danger',
     title: t('moderation.removeTitle'),
     message: t('moderation.removeMessage'),
+    confirmLabel: t('moderation.action.remove'),
   };
 
   function submitDecision(action) {
     runAction({
       name: action,
-      label: t(`moderation.action.${action}`),
       functionName: 'moderateReport',
       request: { reportId, action, isQueueDecision },
       successTitle: t(`moderation.done.${action}`),

@@ -6,9 +6,9 @@ import { createAllCouponsQuery } from '../../services/moderationQueries.js';
 import { List } from '../ui/List.jsx';
 import { Row } from '../ui/Row.jsx';
 import { SectionLabel } from '../ui/SectionLabel.jsx';
+import { LiveQueryState } from './LiveQueryState.jsx';
 import { ManagedCouponCard } from './ManagedCouponCard.jsx';
 import { OfflineNotice } from './OfflineNotice.jsx';
-import { QueryPlaceholder } from './QueryPlaceholder.jsx';
 
 /** The moderator's catalogue: every coupon with its totals, retired ones last. */
 export function ManagedCouponList() {
@@ -16,11 +16,6 @@ export function ManagedCouponList() {
   const nowMs = useNowMs();
   const { records, ...queryState } = useLiveQuery('allCoupons', createAllCouponsQuery);
   const coupons = [...(records ?? [])].sort((first, second) => Number(second.active) - Number(first.active));
-  const emptyState = {
-    icon: 'tag-multiple',
-    title: t('moderation.noCouponsTitle'),
-    message: t('moderation.noCouponsMessage'),
-  };
   const header = (
     <>
       {coupons.length > 0 && <OfflineNotice />}
@@ -40,7 +35,15 @@ export function ManagedCouponList() {
       renderItem={(coupon) => <ManagedCouponCard coupon={coupon} nowMs={nowMs} />}
       estimatedItemSize={150}
       header={header}
-      emptyState={<QueryPlaceholder {...queryState} isLoading={!records} emptyState={emptyState} />}
+      emptyState={
+        <LiveQueryState
+          {...queryState}
+          isLoaded={Boolean(records)}
+          icon="tag-multiple"
+          title={t('moderation.noCouponsTitle')}
+          message={t('moderation.noCouponsMessage')}
+        />
+      }
     />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
-import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { BaseMap } from '../map/BaseMap.jsx';
 import { HazardMarker } from '../map/HazardMarker.jsx';
 import { ReportPhotos } from '../reports/ReportPhotos.jsx';
@@ -27,7 +27,7 @@ export function QueuedReportCard({ report, nowMs }) {
             {t(`hazard.${category}`)}
           </Text>
           <Text variant="caption" tone="secondary">
-            {report.address ?? isolateLeftToRight(formatCoordinate(report))}
+            {getLocationText(report)}
           </Text>
         </View>
       </View>

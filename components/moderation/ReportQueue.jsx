@@ -5,8 +5,8 @@ import { createQueueQuery, QUEUE_PAGE_SIZE } from '../../services/moderationQuer
 import { Banner } from '../ui/Banner.jsx';
 import { List } from '../ui/List.jsx';
 import { SectionLabel } from '../ui/SectionLabel.jsx';
+import { LiveQueryState } from './LiveQueryState.jsx';
 import { OfflineNotice } from './OfflineNotice.jsx';
-import { QueryPlaceholder } from './QueryPlaceholder.jsx';
 import { QueuedReportCard } from './QueuedReportCard.jsx';
 
 /** The flagged reports, in the order in which they entered the queue. */
@@ -15,12 +15,6 @@ export function ReportQueue() {
   const nowMs = useNowMs();
   const { records, ...queryState } = useLiveQuery('moderationQueue', createQueueQuery);
   const reports = records ?? [];
-  const emptyState = {
-    icon: 'shield-check',
-    tone: 'success',
-    title: t('moderation.emptyTitle'),
-    message: t('moderation.emptyMessage'),
-  };
   const header = (
     <>
       <OfflineNotice />
@@ -35,7 +29,16 @@ export function ReportQueue() {
       estimatedItemSize={420}
       header={reports.length > 0 && header}
       footer={reports.length === QUEUE_PAGE_SIZE && <Banner message={t('moderation.moreInQueue')} />}
-      emptyState={<QueryPlaceholder {...queryState} isLoading={!records} emptyState={emptyState} />}
+      emptyState={
+        <LiveQueryState
+          {...queryState}
+          isLoaded={Boolean(records)}
+          icon="shield-check"
+          tone="success"
+          title={t('moderation.emptyTitle')}
+          message={t('moderation.emptyMessage')}
+        />
+      }
     />
   );
 }

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { getLevelProgress } from '../../functions/src/domain/points.js';
+import { REWARD_COLORS } from '../../utils/theme.js';
+import { GradientCard } from '../ui/GradientCard.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ProgressBar } from '../ui/ProgressBar.jsx';
 import { Text } from '../ui/Text.jsx';
-import { GradientCard } from './GradientCard.jsx';
-import { REWARD_COLORS } from './rewardColors.js';
 
 export function BalanceCard({ points }) {
   const { t } = useTranslation();

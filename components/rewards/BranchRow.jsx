@@ -43,7 +43,7 @@ export function BranchRow({ offer, branch }) {
       <IconButton
         icon="directions"
         label={t('common.routeHere')}
-        onPress={() => router.push({ pathname: '/route-planner', params: { lat, lng, name } })}
+        onPress={() => router.navigate({ pathname: '/route-planner', params: { lat, lng, name } })}
       />
     </Card>
   );

@@ -45,14 +45,29 @@ function StatusImage({ redemption, status, nowMs }) {
   );
 }
 
+function CopyButton({ code }) {
+  const { t } = useTranslation();
+
+  async function copyCode() {
+    await Clipboard.setStringAsync(code);
+    showToast({ tone: 'success', title: t('redemption.copied') });
+  }
+
+  return (
+    <Touchable
+      aria-label={t('redemption.copy')}
+      onPress={copyCode}
+      hitSlop={6}
+      className="h-12 w-9 items-end justify-center"
+    >
+      <Icon name="content-copy" tone="accentText" />
+    </Touchable>
+  );
+}
+
 export function CodePanel({ redemption, status, nowMs }) {
   const { t } = useTranslation();
   const isReady = status === 'ready';
-
-  async function copyCode() {
-    await Clipboard.setStringAsync(redemption.code);
-    showToast({ tone: 'success', title: t('redemption.copied') });
-  }
 
   return (
     <OfferPanel
@@ -67,15 +82,8 @@ export function CodePanel({ redemption, status, nowMs }) {
     >
       <View className="-mt-2">
         <View className="flex-row items-center justify-center">
-          <CodeText code={redemption.code} />
-          <Touchable
-            aria-label={t('redemption.copy')}
-            onPress={copyCode}
-            hitSlop={6}
-            className="h-12 w-9 items-end justify-center"
-          >
-            <Icon name="content-copy" tone="accentText" />
-          </Touchable>
+          <CodeText code={redemption.code} isValid={isReady} />
+          <CopyButton code={redemption.code} />
         </View>
         <Text variant="caption" tone="secondary" align="center">
           <RedemptionStatusText redemption={redemption} status={status} align="center" />

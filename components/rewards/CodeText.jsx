@@ -5,12 +5,13 @@ import { Text } from '../ui/Text.jsx';
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const CODE_STYLE = { fontFamily: getFontFamily({ isBold: true }), letterSpacing: 0.5, writingDirection: 'ltr' };
 
-/** A redemption code on one line. Screen readers spell it. */
-export function CodeText({ code }) {
+/** A redemption code on one line, dimmed unless it `isValid`. Screen readers spell it. */
+export function CodeText({ code, isValid }) {
   return (
     <Text
       aria-label={[...code].join(' ')}
       variant="heading"
+      tone={isValid ? 'text' : 'secondary'}
       align="center"
       numberOfLines={1}
       adjustsFontSizeToFit

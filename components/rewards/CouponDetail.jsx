@@ -21,7 +21,7 @@ function CouponFacts({ coupon: { cost, stock, perUserLimit, validUntil } }) {
   const { t } = useTranslation();
   const { formatCalendarDate, joinDetails } = useFormat();
   const availability = [
-    t('coupon.stock', { count: stock }),
+    stock > 0 ? t('coupon.stock', { count: stock }) : t('coupon.blocked.out_of_stock'),
     perUserLimit && t('coupon.perUserLimit', { perUserLimit }),
   ];
 

@@ -7,10 +7,10 @@ import { useCoupons } from '../../hooks/useCoupons.js';
 import { sortCoupons } from '../../utils/rewardLists.js';
 import { Button } from '../ui/Button.jsx';
 import { List } from '../ui/List.jsx';
+import { RecordsState } from '../ui/RecordsState.jsx';
 import { BlockingReasonText } from './BlockingReasonText.jsx';
 import { CouponCard } from './CouponCard.jsx';
 import { EarningRules } from './EarningRules.jsx';
-import { RecordsState } from './RecordsState.jsx';
 
 export function CouponList({ header, onRedeem }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function CouponList({ header, onRedeem }) {
             onPress={() => onRedeem(coupon)}
           />
         }
-        onPress={() => router.push(`/coupon/${coupon.id}`)}
+        onPress={() => router.navigate(`/coupon/${coupon.id}`)}
       />
     );
   }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAuth } from '../../context/AuthContext.jsx';
-import { useFormat } from '../../context/LanguageContext.jsx';
 import { LEADERBOARD_PERIODS } from '../../functions/src/domain/leaderboards.js';
 import { useLeaderboard } from '../../hooks/useLeaderboard.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
@@ -10,33 +9,11 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings.js';
 import { Banner } from '../ui/Banner.jsx';
 import { Chip } from '../ui/Chip.jsx';
-import { ErrorState } from '../ui/ErrorState.jsx';
 import { List } from '../ui/List.jsx';
-import { SectionLabel } from '../ui/SectionLabel.jsx';
-import { Skeleton } from '../ui/Skeleton.jsx';
-import { StateView } from '../ui/StateView.jsx';
+import { RecordsState } from '../ui/RecordsState.jsx';
 import { SwitchRow } from '../ui/SwitchRow.jsx';
-import { Text } from '../ui/Text.jsx';
 import { LeaderboardRow } from './LeaderboardRow.jsx';
-
-function LeaderboardSummary({ leaderboard: { rows, ownRow, resetsAtMs }, nowMs }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormat();
-  const isOwnRowInTopThree = rows.slice(0, 3).some((row) => row.isOwn);
-  return (
-    <>
-      {!isOwnRowInTopThree && <LeaderboardRow row={ownRow} />}
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-        <SectionLabel>{t('leaderboard.topDrivers')}</SectionLabel>
-        {resetsAtMs && (
-          <Text variant="caption" tone="secondary">
-            {t('leaderboard.resetsIn', { duration: formatDuration(resetsAtMs - nowMs) })}
-          </Text>
-        )}
-      </View>
-    </>
-  );
-}
+import { LeaderboardSummary } from './LeaderboardSummary.jsx';
 
 function AnonymitySwitch() {
   const { t } = useTranslation();
@@ -56,14 +33,8 @@ export function LeaderboardList({ header }) {
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const [period, setPeriod] = useState('weekly');
-  const { leaderboard, error, refresh } = useLeaderboard(period, nowMs);
+  const { leaderboard, status, error, refresh } = useLeaderboard(period, nowMs);
   const refreshProps = usePullToRefresh(refresh);
-
-  function renderEmptyState() {
-    if (leaderboard)
-      return <StateView icon="trophy" title={t('leaderboard.emptyTitle')} message={t('leaderboard.emptyMessage')} />;
-    return error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton />;
-  }
 
   return (
     <List
@@ -96,7 +67,16 @@ export function LeaderboardList({ header }) {
           {leaderboard && <LeaderboardSummary leaderboard={leaderboard} nowMs={nowMs} />}
         </>
       }
-      emptyState={renderEmptyState()}
+      emptyState={
+        <RecordsState
+          status={status}
+          error={error}
+          onRetry={refresh}
+          icon="trophy"
+          title={t('leaderboard.emptyTitle')}
+          message={t('leaderboard.emptyMessage')}
+        />
+      }
       footer={<AnonymitySwitch />}
     />
   );

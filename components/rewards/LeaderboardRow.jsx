@@ -4,10 +4,10 @@ import { useAuth } from '../../context/AuthContext.jsx';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { getPublicName } from '../../functions/src/domain/leaderboards.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { REWARD_COLORS } from '../../utils/theme.js';
 import { Icon } from '../ui/Icon.jsx';
 import { PointsChip } from '../ui/PointsChip.jsx';
 import { Text } from '../ui/Text.jsx';
-import { REWARD_COLORS } from './rewardColors.js';
 
 const MEDAL_COLORS = [REWARD_COLORS.gold, REWARD_COLORS.silver, REWARD_COLORS.bronze];
 

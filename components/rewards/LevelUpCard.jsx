@@ -1,30 +1,27 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInDown, FadeOutDown, ZoomIn } from 'react-native-reanimated';
+import { useAutoDismiss } from '../../hooks/useAutoDismiss.js';
 import { playSuccessHaptic } from '../../services/haptics.js';
-import { ACCENT_SHADOW } from '../../utils/theme.js';
+import { ACCENT_SHADOW, REWARD_COLORS } from '../../utils/theme.js';
+import { GradientCard } from '../ui/GradientCard.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { useBottomPadding } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
 import { Touchable } from '../ui/Touchable.jsx';
-import { GradientCard } from './GradientCard.jsx';
-import { REWARD_COLORS } from './rewardColors.js';
 
 const VISIBLE_DURATION_MS = 6000;
 
 export function LevelUpCard({ level, onClose }) {
   const { t } = useTranslation();
   const bottom = useBottomPadding(true);
-  const title = t('rewards.levelUp.title', { level });
-  const handleTimeout = useEffectEvent(onClose);
+
+  useAutoDismiss(onClose, VISIBLE_DURATION_MS);
 
   useEffect(() => {
     playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(title);
-    const timeoutId = setTimeout(() => handleTimeout(), VISIBLE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [title]);
+  }, []);
 
   return (
     <Animated.View
@@ -38,18 +35,18 @@ export function LevelUpCard({ level, onClose }) {
         className="rounded-[32px]"
         style={ACCENT_SHADOW}
       >
-        <GradientCard className="flex-row items-center gap-4 p-5">
+        <GradientCard className="flex-row items-center gap-3.5 p-4">
           <Animated.View entering={ZoomIn.delay(200)}>
-            <View className="h-[72px] w-[72px] items-center justify-center rounded-3xl bg-white/15">
-              <Icon name="shield-star" size={48} color={REWARD_COLORS.gold} />
+            <View className="h-16 w-16 items-center justify-center rounded-[20px] bg-white/15">
+              <Icon name="shield-star" size={44} color={REWARD_COLORS.gold} />
               <Icon name="creation" size={22} tone="white" style={{ position: 'absolute', top: -4, end: -4 }} />
             </View>
           </Animated.View>
           <View className="flex-1 gap-1">
-            <Text variant="heading" tone="white">
-              {title}
+            <Text aria-live="polite" variant="heading" tone="white">
+              {t('rewards.levelUp.title', { level })}
             </Text>
-            <Text variant="caption" tone="white">
+            <Text variant="caption" tone="white" maxFontSizeMultiplier={1.4}>
               {t('rewards.levelUp.message')}
             </Text>
           </View>

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat, useLanguage } from '../../context/LanguageContext.jsx';
 import { getLocalizedText } from '../../functions/src/domain/coupons.js';
 import { useRedemptions } from '../../hooks/useRedemptions.js';
 import { Row } from '../ui/Row.jsx';
-import { Text } from '../ui/Text.jsx';
 import { POINTS_REASON_STYLES, PointsDelta } from './PointsDelta.jsx';
 
 export function PointsEntryRow({ entry }) {
@@ -24,16 +22,10 @@ export function PointsEntryRow({ entry }) {
       subtitle={joinDetails([
         redemption && getLocalizedText(redemption.title, language),
         formatDateTime(entry.createdAtMs),
+        t('points.balance', { balance: entry.balance }),
       ])}
-      onPress={redemption && (() => router.push(`/redemption/${redemption.id}`))}
-      trailing={
-        <View className="max-w-[35%] items-end">
-          <PointsDelta delta={entry.delta} />
-          <Text variant="caption" tone="secondary" align="end">
-            {t('points.balance', { balance: entry.balance })}
-          </Text>
-        </View>
-      }
+      onPress={redemption && (() => router.navigate(`/redemption/${redemption.id}`))}
+      trailing={<PointsDelta delta={entry.delta} />}
     />
   );
 }

@@ -44,7 +44,7 @@ export function RedeemSheet({ coupon: selectedCoupon, onClose }) {
   const openCode = useEffectEvent(() => {
     playSuccessHaptic();
     onClose();
-    router.push(`/redemption/${issuedId}`);
+    router.navigate(`/redemption/${issuedId}`);
   });
   useEffect(() => {
     if (issuedId) openCode();

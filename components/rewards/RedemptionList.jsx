@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { getRedemptionStatus } from '../../functions/src/domain/coupons.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useRedemptions } from '../../hooks/useRedemptions.js';
 import { sortRedemptions } from '../../utils/rewardLists.js';
 import { List } from '../ui/List.jsx';
-import { RecordsState } from './RecordsState.jsx';
+import { RecordsState } from '../ui/RecordsState.jsx';
 import { RedemptionStatusBadge } from './RedemptionStatusBadge.jsx';
 import { RedemptionStatusText } from './RedemptionStatusText.jsx';
 import { TicketCard } from './TicketCard.jsx';
@@ -23,15 +24,12 @@ export function RedemptionList({ header, onBrowseCoupons }) {
       <TicketCard
         offer={redemption}
         subtitle={joinDetails([redemption.partner, t('common.points', { count: redemption.cost })])}
-        onPress={() => router.push(`/redemption/${redemption.id}`)}
+        onPress={() => router.navigate(`/redemption/${redemption.id}`)}
       >
-        <RedemptionStatusBadge status={redemptionStatus} />
-        <RedemptionStatusText
-          redemption={redemption}
-          status={redemptionStatus}
-          align="end"
-          className="min-w-28 flex-1"
-        />
+        <View className="flex-row flex-wrap items-center justify-between gap-2.5">
+          <RedemptionStatusBadge status={redemptionStatus} />
+          <RedemptionStatusText redemption={redemption} status={redemptionStatus} />
+        </View>
       </TicketCard>
     );
   }

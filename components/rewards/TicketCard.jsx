@@ -25,7 +25,7 @@ export function TicketCard({ offer, subtitle, onPress, onPressHeader, children }
         </View>
       </Header>
       <DashedDivider />
-      <View className="flex-row flex-wrap items-center justify-end gap-2.5">{children}</View>
+      {children}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export function UnopenedCodeBanner() {
       tone="success"
       message={t('redeem.codeIssued', { title: getLocalizedText(redemption.title, language) })}
       actionLabel={t('redeem.showCode')}
-      onAction={() => router.push(`/redemption/${redemption.id}`)}
+      onAction={() => router.navigate(`/redemption/${redemption.id}`)}
     />
   );
 }

@@ -43,7 +43,9 @@ describe('banners', () => {
 
     await waitFor(() => expect(eventTypes).toEqual(['removed']));
   });
+});
 
+describe('system notifications', () => {
   it('shows a muted notification through a channel without sound', async () => {
     const { notifications } = await createTestServices();
     notifications.enableForegroundNotifications();

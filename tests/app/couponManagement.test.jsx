@@ -1,12 +1,12 @@
 import { datePickerMock } from '@react-native-community/datetimepicker';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { denyCameraPermission } from 'expo-camera';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { callFunction, createTestUser, getDocument, getPoints, listDocuments } from '../support/backend.js';
 import { createTestCoupon, redeemTestCoupon } from '../support/coupons.js';
-import { interceptFunction } from '../support/interceptFunction.js';
+import { loseFirstResponse } from '../support/lostResponse.js';
 import { pressMap } from '../support/map.js';
-import { pressControl, renderApp, services } from '../support/renderApp.jsx';
+import { pressControl, renderApp } from '../support/renderApp.jsx';
 
 let moderator;
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
   moderator = await createTestUser({ role: 'moderator' });
 });
 
-const openScreen = (path) => renderApp({ user: moderator, path });
+const openScreen = (path, prepareServices) => renderApp({ user: moderator, path, prepareServices });
 const getCoupon = (coupon) => getDocument(`coupons/${coupon.id}`);
 
 async function fillFields(textByLabel) {
@@ -32,20 +32,10 @@ async function saveCoupon() {
   await screen.findByText('Coupon saved');
 }
 
-async function openEditor(buttonName) {
-  await openScreen('/moderation');
+async function openEditor(buttonName, prepareServices) {
+  await openScreen('/moderation', prepareServices);
   await pressControl('Coupons', 'tab');
   await pressControl(buttonName);
-}
-
-/** Lets the next save reach the server and then fail as if its response were lost. */
-function dropNextSaveResponse() {
-  const handleCall = jest.fn((_request, callServer) => callServer());
-  handleCall.mockImplementationOnce(async (_request, callServer) => {
-    await callServer();
-    throw Object.assign(new Error('The response was lost'), { code: 'functions/internal' });
-  });
-  interceptFunction('saveCoupon', handleCall)(services);
 }
 
 describe('coupon editor', () => {
@@ -71,6 +61,17 @@ describe('coupon editor', () => {
 
     await screen.findByText('Enter how many coupons there are, at least 1.');
     expect(screen.getAllByRole('alert')).toHaveLength(4);
+  });
+
+  it('clears the error of a missing title once any language has one', async () => {
+    await openScreen('/moderation/coupons/new');
+    await pressControl('Save');
+    await screen.findAllByRole('alert');
+
+    await pressControl('Deutsch');
+    await fillFields({ Title: 'Gratis Kaffee' });
+
+    await waitFor(() => expect(screen.getAllByRole('alert')).toHaveLength(3));
   });
 
   it('adds a branch that is found by search', async () => {
@@ -123,9 +124,8 @@ describe('coupon editor', () => {
 
   it('changes the stock once when Save is repeated after a lost response', async () => {
     const coupon = await createTestCoupon({ stock: 10 });
-    await openEditor(/Free car wash/);
+    await openEditor(/Free car wash/, loseFirstResponse('saveCoupon'));
     await fillFields({ 'Change stock by': '-3' });
-    dropNextSaveResponse();
     await pressControl('Save');
     await screen.findByText('Coupon not saved');
 

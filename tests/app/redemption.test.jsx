@@ -5,10 +5,12 @@ import { disableNetwork } from 'firebase/firestore';
 import Svg from 'react-native-svg';
 import QRCode from 'react-qr-code';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
+import { createRedemptionStore } from '../../services/rewardsStores.js';
+import { getUserKey } from '../../services/storage.js';
 import { backend, callFunction, createTestUser, getPoints, listDocuments } from '../support/backend.js';
 import { createTestCoupon, redeemTestCoupon } from '../support/coupons.js';
-import { interceptFunction } from '../support/interceptFunction.js';
-import { pressControl, renderApp, restartApp, services, setOnline } from '../support/renderApp.jsx';
+import { loseFirstResponse } from '../support/lostResponse.js';
+import { createTestServices, pressControl, renderApp, restartApp, services, setOnline } from '../support/renderApp.jsx';
 
 let user, coupon;
 
@@ -18,14 +20,8 @@ beforeEach(async () => {
 });
 
 /** Returns a `prepareServices` that loses the first response and cuts Firestore, so the app learns no result. */
-function loseFirstResponse(functionName) {
-  const handleCall = jest.fn((_data, callServer) => callServer());
-  handleCall.mockImplementationOnce(async (_data, callServer) => {
-    await disableNetwork(services.backend.firestore);
-    await callServer();
-    throw Object.assign(new Error('The response was lost'), { code: 'functions/deadline-exceeded' });
-  });
-  return interceptFunction(functionName, handleCall);
+function loseFirstResult(functionName) {
+  return loseFirstResponse(functionName, () => disableNetwork(services.backend.firestore));
 }
 
 function findQrCode() {
@@ -39,7 +35,7 @@ describe('redeeming', () => {
   }
 
   async function redeemWithLostResponse() {
-    await openConfirmation(loseFirstResponse('redeemCoupon'));
+    await openConfirmation(loseFirstResult('redeemCoupon'));
     await pressControl('Get my code');
     await screen.findByText(/you will not be charged twice/);
   }
@@ -107,13 +103,24 @@ describe('redeeming', () => {
   });
 });
 
+it('does not store a code that arrives after sign-out has ended the subscription', async () => {
+  const store = createRedemptionStore(await createTestServices({ user }), user.uid);
+  const unsubscribe = store.getState().subscribeToServer();
+  unsubscribe();
+
+  await store.getState().setRecords([{ id: 'late-redemption', code: '7K3M-92QD-X4TB' }]);
+
+  expect(await services.secureStorage.getItem(getUserKey(user.uid, 'redemptionCodes'))).toBeNull();
+});
+
 describe('the code screen', () => {
   const CODE = '7K3M-92QD-X4TB';
-  let path;
+  let path, redemptionReference;
 
   beforeEach(async () => {
     const { redemptionId } = await redeemTestCoupon(user, coupon);
-    await backend.firestore.doc(`redemptions/${redemptionId}`).update({ code: CODE });
+    redemptionReference = backend.firestore.doc(`redemptions/${redemptionId}`);
+    await redemptionReference.update({ code: CODE });
     path = `/redemption/${redemptionId}`;
   });
 
@@ -153,7 +160,7 @@ describe('the code screen', () => {
   });
 
   it('marks the code used on a retry after a lost response', async () => {
-    await renderApp({ user, path, prepareServices: loseFirstResponse('markRedemptionUsed') });
+    await renderApp({ user, path, prepareServices: loseFirstResult('markRedemptionUsed') });
 
     await confirmUse();
     await screen.findByText(/No connection/);
@@ -180,6 +187,15 @@ describe('the code screen', () => {
 
     expect(await screen.findByText('50 points refunded')).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: 'QR code' })).not.toBeOnTheScreen();
+  });
+
+  it('shows the last day of an expired code, and does not offer to use it', async () => {
+    await redemptionReference.update({ validUntil: '2020-01-01', expiresAtMs: Date.parse('2020-01-02') });
+
+    await renderApp({ user, path });
+
+    expect(await screen.findByText('Was valid until 1 Jan 2020')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Use now' })).not.toBeOnTheScreen();
   });
 
   it('opens the branch on the map', async () => {

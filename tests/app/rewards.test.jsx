@@ -1,4 +1,4 @@
-import { renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { AuthProvider, useAuth } from '../../context/AuthContext.jsx';
 import { ServicesProvider } from '../../context/ServicesContext.jsx';
 import { usePointsHistory } from '../../hooks/usePointsHistory.js';
@@ -47,6 +47,19 @@ describe('the catalogue', () => {
     expect(screen.getAllByRole('button', { name: 'Redeem', disabled: true })).toHaveLength(3);
   });
 
+  it('opens a coupon once on a double tap', async () => {
+    await createTestCoupon();
+    await renderRewards();
+    const card = await screen.findByRole('button', { name: /Free car wash/ });
+
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+
+    expect(await screen.findAllByText('One wash per code', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   it('shows the stored coupons after an offline restart, with Redeem disabled', async () => {
     await createTestCoupon();
     await renderRewards({ points: 50 });
@@ -60,7 +73,25 @@ describe('the catalogue', () => {
   });
 });
 
-describe('the ranking', () => {
+it('lists the user once at the top of the ranking', async () => {
+  await renderRewards({ displayName: 'Dilan', earnedPoints: 90 });
+
+  await pressControl('Ranking', 'tab');
+  await pressControl('All time');
+
+  expect(await screen.findAllByLabelText('Your rank is 1: Dilan, 90 points')).toHaveLength(1);
+});
+
+it('gives the user no rank while nobody has points', async () => {
+  await renderRewards();
+
+  await pressControl('Ranking', 'tab');
+
+  await screen.findByText('First place is open');
+  expect(screen.queryByLabelText(/^Your rank/)).not.toBeOnTheScreen();
+});
+
+describe('the ranking of a user without points', () => {
   async function openAllTimeRanking() {
     await pressControl('Ranking', 'tab');
     await pressControl('All time');
@@ -97,8 +128,8 @@ it('lists the points history with the balance after each entry', async () => {
 
   await pressControl('Points history');
 
-  expect(await screen.findByRole('button', { name: /Coupon redeemed/ })).toHaveTextContent(/−4Total 6/);
-  expect(screen.getByText('Total 10')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Coupon redeemed/ })).toHaveTextContent(/Total 6−4/);
+  expect(screen.getByText(/Total 10$/)).toBeOnTheScreen();
 });
 
 it('pages through entries with the same time without skipping or repeating one', async () => {
@@ -118,9 +149,9 @@ it('pages through entries with the same time without skipping or repeating one',
   const { result } = renderHook(usePointsHistory, { wrapper });
   await waitFor(() => expect(result.current.entries).toHaveLength(POINTS_PAGE_SIZE));
 
-  result.current.loadNextPage();
+  act(() => result.current.loadNextPage());
 
-  await waitFor(() => expect(result.current.isComplete).toBe(true));
+  await waitFor(() => expect(result.current.status).toBe('ready'));
   expect(new Set(result.current.entries.map(({ id }) => id)).size).toBe(POINTS_PAGE_SIZE + 5);
   expect(result.current.entries).toHaveLength(POINTS_PAGE_SIZE + 5);
 });

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CouponEditor } from '../../../components/moderation/CouponEditor.jsx';
+import { LiveQueryState } from '../../../components/moderation/LiveQueryState.jsx';
 import { ModeratorOnly } from '../../../components/moderation/ModeratorOnly.jsx';
-import { QueryPlaceholder } from '../../../components/moderation/QueryPlaceholder.jsx';
 import { Screen } from '../../../components/ui/Screen.jsx';
 import { documentIdSchema } from '../../../functions/src/domain/commonSchemas.js';
 import { useLiveDocument } from '../../../hooks/useLiveQuery.js';
@@ -15,10 +15,11 @@ function CouponLoader() {
 
   return (
     <Screen label={t('moderation.title')} title={t('couponEditor.editTitle')}>
-      <QueryPlaceholder
+      <LiveQueryState
         {...queryState}
-        isLoading={Boolean(couponId) && coupon === undefined}
-        emptyState={{ icon: 'tag-off', title: t('couponEditor.notFound') }}
+        isLoaded={!couponId || coupon === null}
+        icon="tag-off"
+        title={t('couponEditor.notFound')}
       />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme.js';
-import { REWARD_COLORS } from './rewardColors.js';
+import { REWARD_COLORS } from '../../utils/theme.js';
 
-/** The blue surface of the balance and the level-up moment. Its content is white in both themes. */
+/** The blue surface of the balance, the profile and the level-up moment. Its content is white in both themes. */
 export function GradientCard({ className, children }) {
   const { colors } = useTheme();
   return (
