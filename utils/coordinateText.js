@@ -7,3 +7,8 @@ export function formatCoordinate({ lat, lng }) {
 export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;
 }
+
+/** Returns the `address` of a location for display, or its coordinates when it has none. */
+export function getLocationText({ address, lat, lng }) {
+  return address ?? isolateLeftToRight(formatCoordinate({ lat, lng }));
+}

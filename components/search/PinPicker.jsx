@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMapState } from '../../context/MapContext.jsx';
 import { useAddress } from '../../hooks/useAddress.js';
-import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { BaseMap } from '../map/BaseMap.jsx';
 import { PinMarker } from '../map/PinMarker.jsx';
 import { Button } from '../ui/Button.jsx';
@@ -17,7 +17,7 @@ export function PinPicker({ onSelect }) {
   const paddingBottom = useBottomPadding();
   const [pin, setPin] = useState(null);
   const address = useAddress(pin);
-  const name = pin && (address ?? isolateLeftToRight(formatCoordinate(pin)));
+  const name = pin && getLocationText({ ...pin, address });
 
   return (
     <View className="flex-1 gap-3 px-5" style={{ paddingBottom }}>

@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/LanguageContext.jsx';
-import { useCoarsePosition } from '../../context/PositionContext.jsx';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { getPoiName, getPoiStyle, getPoiTypeLabel } from '../../utils/poiText.js';
-import { DistanceLabel } from '../nearby/DistanceLabel.jsx';
 import { Row } from '../ui/Row.jsx';
 
-export function SearchResultRow({ result, onPress }) {
+/** A search result's name, type and address. Other props go to `Row`. */
+export function SearchResultRow({ result, ...rowProps }) {
   const { t } = useTranslation();
   const { joinDetails } = useFormat();
-  const position = useCoarsePosition();
+  const isNarrowWindow = useIsNarrowWindow();
   const { icon, color } = getPoiStyle(result);
   return (
     <Row
-      icon={icon}
+      icon={isNarrowWindow ? null : icon}
       iconColor={color}
       title={getPoiName(result, t)}
       subtitle={joinDetails([result.name && getPoiTypeLabel(result, t), result.address])}
-      trailing={position && <DistanceLabel origin={position} target={result} />}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

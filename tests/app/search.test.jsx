@@ -1,6 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getGridCoordinate } from '../../dev/sampleRegion/source/grid.js';
 import { interceptFunction } from '../support/interceptFunction.js';
-import { pressControl, renderApp, restartApp, setOnline } from '../support/renderApp.jsx';
+import { pressControl, renderApp, restartApp, setOnline, setPosition } from '../support/renderApp.jsx';
+
+const KARWAN_TYRES = getGridCoordinate([1.3, -0.2]);
+const BARAN_TYRES = getGridCoordinate([9.2, -8.3]);
+
+async function findFirstTyreShop() {
+  const rows = await screen.findAllByRole('button', { name: /Tyre/ });
+  return rows[0];
+}
 
 function typeQuery(text) {
   fireEvent.changeText(screen.getByLabelText('Search an address or place'), text);
@@ -13,6 +22,24 @@ it('opens the sheet of a result that was typed with a mistake', async () => {
   await pressControl(/Zerin Stadium/);
 
   expect(await screen.findByRole('heading', { name: 'Zerin Stadium' })).toBeOnTheScreen();
+});
+
+it('lists the result nearest to the user first when the map has never been opened', async () => {
+  await renderApp({ path: '/search', position: BARAN_TYRES });
+
+  typeQuery('tyre shop');
+
+  expect(await findFirstTyreShop()).toHaveTextContent(/Baran Tyres/);
+});
+
+it('keeps the results and their distances on a position update', async () => {
+  await renderApp({ path: '/search', position: BARAN_TYRES });
+  typeQuery('tyre shop');
+  await findFirstTyreShop();
+
+  await setPosition(KARWAN_TYRES);
+
+  expect(await findFirstTyreShop()).toHaveTextContent(/Baran Tyres.*\d m/);
 });
 
 it('lists a chosen result as recent after a restart', async () => {
