@@ -18,8 +18,10 @@ export function selectCouponsAtPoi(coupons, poi) {
   return coupons.filter((coupon) => coupon.branches.some((branch) => getBranchPoiId(branch) === poi.id));
 }
 
-/** Adds the branches of `coupons` to `pois`. A branch replaces its own gazetteer POI, so each has one marker. */
+/** Adds the branches of `coupons` to `pois`. A branch merges with its own gazetteer POI, so each has one marker. */
 export function addPartnerPois(pois, coupons) {
   const branchPois = coupons.flatMap((coupon) => coupon.branches.map((branch) => createBranchPoi(coupon, branch)));
-  return [...new Map([...pois, ...branchPois].map((poi) => [poi.id, poi])).values()];
+  const poisById = new Map(pois.map((poi) => [poi.id, poi]));
+  for (const branchPoi of branchPois) poisById.set(branchPoi.id, { ...poisById.get(branchPoi.id), ...branchPoi });
+  return [...poisById.values()];
 }

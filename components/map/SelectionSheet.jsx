@@ -36,8 +36,9 @@ function MarkerListSheet({ reports, pois, ...sheetProps }) {
 
 /** The sheet of the map's `selection`. `onClose` and `onHeightChange` go to `Sheet`. */
 export function SelectionSheet({ selection, reportState, ...sheetProps }) {
-  if (selection.type === 'report')
+  if (selection.type === 'report') {
     return <ReportSheet key={selection.reportId} reportState={reportState} {...sheetProps} />;
+  }
   if (selection.type === 'poi') return <PoiSheet key={selection.poi.id} poi={selection.poi} {...sheetProps} />;
   return <MarkerListSheet reports={selection.reports} pois={selection.pois} {...sheetProps} />;
 }

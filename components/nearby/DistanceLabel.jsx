@@ -18,7 +18,8 @@ export function DistanceLabel({ origin, target }) {
       </Text>
       <View className="flex-row items-center gap-1">
         <Icon name="navigation" size={13} tone="accentText" style={rotation} />
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
+        {/* Arabic and Kurdish spell a compass point out in two words, which wrap. */}
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3} className="max-w-[72px]">
           {t(`compass.${getCompassPoint(origin, target)}`)}
         </Text>
       </View>

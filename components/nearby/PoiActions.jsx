@@ -1,32 +1,40 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Linking, Share, View } from 'react-native';
+import { Linking, View } from 'react-native';
+import { useSignInGate } from '../../context/SignInGateContext.jsx';
 import { useTheme } from '../../hooks/useTheme.js';
 import { showToast } from '../../services/toast.js';
-import { createPhoneUrl, createPoiShareMessage, getPoiName } from '../../utils/poiText.js';
+import { createPhoneUrl } from '../../utils/poiText.js';
 import { Chip } from '../ui/Chip.jsx';
 
-/** Call, Website and Share, as far as `poi` has the details. */
-export function PoiActions({ poi }) {
+/** "Report a hazard here", with Call and Website as far as `poi` has the details. */
+export function PoiActions({ poi: { lat, lng, phone, website } }) {
   const { t } = useTranslation();
+  const { requireSignIn } = useSignInGate();
   const iconColor = useTheme().colors.accentText;
-  const showFailure = () => showToast({ tone: 'danger', title: t('nearby.noAppForAction') });
-  const openUrl = (url) => Linking.openURL(url).catch(showFailure);
-  const sharePoi = () => Share.share({ message: createPoiShareMessage(poi, getPoiName(poi, t)) }).catch(showFailure);
+
+  function openUrl(url) {
+    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('nearby.noAppForAction') }));
+  }
+
+  function reportHazard() {
+    requireSignIn(() => router.navigate({ pathname: '/report/new', params: { lat, lng } }));
+  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {poi.phone && (
+      {phone && (
         <Chip
           icon="phone"
           iconColor={iconColor}
           label={t('nearby.call')}
-          onPress={() => openUrl(createPhoneUrl(poi.phone))}
+          onPress={() => openUrl(createPhoneUrl(phone))}
         />
       )}
-      {poi.website && (
-        <Chip icon="web" iconColor={iconColor} label={t('nearby.website')} onPress={() => openUrl(poi.website)} />
+      {website && (
+        <Chip icon="web" iconColor={iconColor} label={t('nearby.website')} onPress={() => openUrl(website)} />
       )}
-      <Chip icon="share-variant" iconColor={iconColor} label={t('common.share')} onPress={sharePoi} />
+      <Chip icon="map-marker-plus" iconColor={iconColor} label={t('nearby.reportHere')} onPress={reportHazard} />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function PoiCoupons({ poi }) {
           iconColor={POI_STYLES.partner.color}
           title={getLocalizedText(coupon.title, language)}
           trailing={<PointsChip points={coupon.cost} />}
-          onPress={() => router.push(`/coupon/${coupon.id}`)}
+          onPress={() => router.navigate(`/coupon/${coupon.id}`)}
         />
       ))}
     </>

@@ -5,10 +5,10 @@ import { useCoarsePosition } from '../../context/PositionContext.jsx';
 import { useSignInGate } from '../../context/SignInGateContext.jsx';
 import { getDistanceM } from '../../functions/src/domain/geometry.js';
 import { usePoiDetails } from '../../hooks/usePoiTiles.js';
-import { getPoiName, getPoiStyle, getPoiTypeLabel } from '../../utils/poiText.js';
+import { createPoiShareMessage, getPoiName, getPoiStyle, getPoiTypeLabel } from '../../utils/poiText.js';
+import { SelectionHeader } from '../map/SelectionHeader.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
-import { SheetHeader } from '../ui/SheetHeader.jsx';
 import { Text } from '../ui/Text.jsx';
 import { OpeningHoursCard } from './OpeningHoursCard.jsx';
 import { OsmCredit } from './OsmCredit.jsx';
@@ -28,8 +28,9 @@ export function PoiSheet({ poi: selectedPoi, ...sheetProps }) {
   const name = getPoiName(poi, t);
   const label = joinDetails([getPoiTypeLabel(poi, t), position && formatDistance(getDistanceM(position, poi))]);
 
-  const planRoute = () => requireSignIn(() => router.push({ pathname: '/route-planner', params: { lat, lng, name } }));
-  const reportHazard = () => requireSignIn(() => router.push({ pathname: '/report/new', params: { lat, lng } }));
+  function planRoute() {
+    requireSignIn(() => router.navigate({ pathname: '/route-planner', params: { lat, lng, name } }));
+  }
 
   return (
     <Sheet
@@ -38,13 +39,19 @@ export function PoiSheet({ poi: selectedPoi, ...sheetProps }) {
       footer={<Button icon="directions" label={t('common.routeHere')} onPress={planRoute} />}
       {...sheetProps}
     >
-      <SheetHeader icon={icon} iconColor={color} label={label} title={name} titleVariant="subheading" />
+      <SelectionHeader
+        icon={icon}
+        iconColor={color}
+        label={label}
+        title={name}
+        titleVariant="subheading"
+        shareMessage={createPoiShareMessage(poi, name)}
+      />
       {Boolean(address) && <Text tone="secondary">{address}</Text>}
       <PoiActions poi={poi} />
       {category && <OpeningHoursCard poi={poi} />}
       <PoiCoupons poi={poi} />
       <PoiHazards poi={poi} />
-      <Button icon="plus" label={t('nearby.reportHere')} variant="secondary" isCompact onPress={reportHazard} />
       <OsmCredit />
     </Sheet>
   );

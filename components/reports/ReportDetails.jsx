@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { useNowMs } from '../../hooks/useNowMs.js';
-import { getReportLocationText } from '../../utils/reportText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { Badge } from '../ui/Badge.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
@@ -28,7 +28,7 @@ export function ReportDetails({ report, isOwnReport }) {
     <>
       <ReportPhotos photoUrls={report.photoUrls} />
       <View className="gap-0.5">
-        <Text variant="strong">{getReportLocationText(report)}</Text>
+        <Text variant="strong">{getLocationText(report)}</Text>
         <Text variant="caption" tone="secondary">
           {joinDetails(timeTexts)}
         </Text>

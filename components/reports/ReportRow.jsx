@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
-import { getReportLocationText } from '../../utils/reportText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { Row } from '../ui/Row.jsx';
 
 /** A report's category, address and age. Other props go to `Row`. */
@@ -16,7 +16,7 @@ export function ReportRow({ report, ...rowProps }) {
       icon={icon}
       iconColor={color}
       title={t(`hazard.${report.category}`)}
-      subtitle={joinDetails([formatTimeAgo(report.createdAtMs, nowMs), getReportLocationText(report)])}
+      subtitle={joinDetails([formatTimeAgo(report.createdAtMs, nowMs), getLocationText(report)])}
       {...rowProps}
     />
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSignInGate } from '../../context/SignInGateContext.jsx';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { useReportVote } from '../../hooks/useReportVote.js';
 import { Button } from '../ui/Button.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -12,6 +13,7 @@ export function VoteButtons({ report }) {
   const { t } = useTranslation();
   const { requireSignIn } = useSignInGate();
   const { ownVoteKind, voteCounts, castVote } = useReportVote(report);
+  const isNarrowWindow = useIsNarrowWindow();
   const filledKind = ownVoteKind ?? 'confirm';
 
   return (
@@ -26,7 +28,7 @@ export function VoteButtons({ report }) {
           <Button
             key={kind}
             label={t(`report.vote.${kind}`, { voteCount: voteCounts[kind] })}
-            icon={icon}
+            icon={isNarrowWindow ? null : icon}
             variant={kind === filledKind ? 'primary' : 'secondary'}
             aria-selected={kind === ownVoteKind}
             disabled={ownVoteKind !== null}

@@ -6,11 +6,12 @@ import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { offsetCoordinate } from '../../functions/src/domain/geometry.js';
 import { VIEWPORT_STORAGE_KEY } from '../../services/mapStore.js';
 import { writeJson } from '../../services/storage.js';
+import * as proximity from '../../utils/proximity.js';
 import { estimateViewport } from '../../utils/viewport.js';
 import { backend, createTestUser } from '../support/backend.js';
 import { interceptFunction } from '../support/interceptFunction.js';
 import { pressControl, renderApp, restartApp, setOnline, setPosition } from '../support/renderApp.jsx';
-import { createTestReport } from '../support/reports.js';
+import { createTestReport, createTestReports } from '../support/reports.js';
 
 const KARWAN_TYRES = { lat: 35.89995, lng: 43.802 };
 
@@ -117,6 +118,30 @@ describe('Hazards', () => {
     await pressControl('Hazards', 'tab');
 
     expect(await findRow(/^Accident$/)).toHaveTextContent(/5 km/);
+  });
+
+  it('returns to the smallest radius when the filter changes', async () => {
+    await createTestReports(Array.from({ length: proximity.MIN_NEARBY_REPORT_COUNT }, () => ({})));
+    await renderApp({ path: '/nearby' });
+    await pressControl('Hazards', 'tab');
+    await pressControl('Accidents');
+    await screen.findByText(/within 6 km/);
+
+    await pressControl('All');
+
+    expect(await screen.findByText('Hazards within 1.5 km')).toBeOnTheScreen();
+  });
+
+  it('renders no distance again on a position update of less than 50 m', async () => {
+    await createTestReport(offsetFromCenter({ eastM: 300 }));
+    await renderApp({ path: '/nearby' });
+    await pressControl('Hazards', 'tab');
+    await screen.findByText('300 m');
+    const compassPointSpy = jest.spyOn(proximity, 'getCompassPoint');
+
+    await setPosition(offsetFromCenter({ eastM: 40 }));
+
+    expect(compassPointSpy).not.toHaveBeenCalled();
   });
 
   it('says when none is reported', async () => {

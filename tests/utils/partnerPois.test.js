@@ -16,6 +16,12 @@ it('gives one partner marker to a branch that is a gazetteer POI or has two coup
   ]);
 });
 
+it("keeps the opening hours of a branch's gazetteer POI", () => {
+  const [poi] = addPartnerPois([{ id: 'node/1', category: 'tyres', openIntervals: [] }], coupons);
+
+  expect(poi).toMatchObject({ isPartner: true, openIntervals: [] });
+});
+
 it('selects the coupons that have a branch at the POI', () => {
   expect(selectCouponsAtPoi(coupons, { id: 'node/1' })).toEqual([coupons[0]]);
 });
