@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { loadMapStore } from '../services/mapStore.js';
+import { useSignOutEffect } from './AuthContext.jsx';
 import { useServices } from './ServicesContext.jsx';
 
 const MapContext = createContext(null);
@@ -12,6 +13,8 @@ export function MapProvider({ children }) {
   useEffect(() => {
     loadMapStore().then(setStore);
   }, []);
+
+  useSignOutEffect(() => store?.getState().resetMap());
 
   return store && <MapContext value={store}>{children}</MapContext>;
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { isGeohashInRanges } from '../functions/src/domain/geohashRanges.js';
 import { estimateViewport } from '../utils/viewport.js';
-import { readJson, writeJson } from './storage.js';
+import { readJson, removeKey, writeJson } from './storage.js';
 
 export const VIEWPORT_STORAGE_KEY = 'map.viewport';
 export const REPORTS_STORAGE_KEY = 'map.reports';
@@ -19,6 +19,7 @@ const DEFAULT_VIEWPORT = estimateViewport({ center: { lat: 42, lng: 27 }, zoom: 
  * - `reports`: the last loaded reports of every area, most recently loaded first. Some may have expired since.
  * - `selection`: null, `{ type: 'report', reportId }`, `{ type: 'poi', poi }` or
  *   `{ type: 'list', coordinate, reports, pois }`
+ * - `resetCount`: the number of `resetMap` calls
  */
 export async function loadMapStore() {
   const [storedViewport, storedReports] = await Promise.all([
@@ -30,6 +31,7 @@ export async function loadMapStore() {
     viewport: storedViewport ?? DEFAULT_VIEWPORT,
     reports: storedReports ?? [],
     selection: null,
+    resetCount: 0,
     setSelection: (selection) => set({ selection }),
     clearSelection: () => set({ selection: null }),
     setViewport(viewport) {
@@ -42,6 +44,12 @@ export async function loadMapStore() {
       const reports = [...rangeReports, ...otherReports].slice(0, MAX_LOADED_REPORT_COUNT);
       set({ reports });
       writeJson(REPORTS_STORAGE_KEY, reports.slice(0, MAX_STORED_REPORT_COUNT));
+    },
+    /** Erases the viewport and the reports, which tell where the phone has been. */
+    resetMap() {
+      set({ viewport: DEFAULT_VIEWPORT, reports: [], selection: null, resetCount: get().resetCount + 1 });
+      removeKey(VIEWPORT_STORAGE_KEY);
+      removeKey(REPORTS_STORAGE_KEY);
     },
   }));
 }

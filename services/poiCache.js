@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { listKeysWithPrefix, readJson, removeKey, writeJson } from './storage.js';
+import { listKeysWithPrefix, readJson, removeKey, removeKeysWithPrefix, writeJson } from './storage.js';
 
 const KEY_PREFIX = 'pois/';
 /** Android limits AsyncStorage to 6 MB, which the Outbox shares. */
@@ -44,5 +44,11 @@ export function createPoiCache() {
     ]);
   }
 
-  return { store, getEntry, putEntry };
+  async function clearEntries() {
+    await restorePromise;
+    store.setState({ entries: [] });
+    await removeKeysWithPrefix(KEY_PREFIX);
+  }
+
+  return { store, getEntry, putEntry, clearEntries };
 }

@@ -1,71 +1,8 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BaseMap } from '../../components/map/BaseMap.jsx';
-import { MapControls, TOP_CONTROLS_HEIGHT } from '../../components/map/MapControls.jsx';
-import { MapLayers } from '../../components/map/MapLayers.jsx';
-import { MapScrim } from '../../components/map/MapScrim.jsx';
-import { SelectionSheet } from '../../components/map/SelectionSheet.jsx';
-import { TAB_BAR_CLEARANCE } from '../../components/ui/Screen.jsx';
+import { HomeMap } from '../../components/map/HomeMap.jsx';
 import { useMapState } from '../../context/MapContext.jsx';
-import { useHazardLayer } from '../../hooks/useHazardLayer.js';
-import { useHomeCamera } from '../../hooks/useHomeCamera.js';
-import { useReport } from '../../hooks/useReport.js';
-import { useVisiblePois } from '../../hooks/useVisiblePois.js';
-
-/** A pin rises above its coordinate, so this much padding centres it between the status bar and the sheet. */
-const SELECTED_PIN_HEIGHT = 56;
 
 export default function MapScreen() {
-  const insets = useSafeAreaInsets();
-  const viewport = useMapState((state) => state.viewport);
-  const selection = useMapState((state) => state.selection);
-  const clearSelection = useMapState((state) => state.clearSelection);
-  const [sheetHeight, setSheetHeight] = useState(0);
-  const hazardLayer = useHazardLayer(viewport);
-  const poiLayer = useVisiblePois(viewport);
-  const reportState = useReport(selection?.reportId);
-  const selectedCoordinate = reportState.report ?? selection?.poi ?? selection?.coordinate;
-  const { mapRef, handleViewportChange, moveCamera, centerOnPosition } = useHomeCamera({
-    selectedCoordinate,
-    sheetHeight,
-  });
-  const padding = selection
-    ? { top: insets.top + SELECTED_PIN_HEIGHT, bottom: sheetHeight }
-    : { top: insets.top + TOP_CONTROLS_HEIGHT, bottom: insets.bottom + TAB_BAR_CLEARANCE };
-
-  return (
-    <View className="flex-1 overflow-hidden">
-      <BaseMap
-        ref={mapRef}
-        initialCenter={viewport.center}
-        initialZoom={viewport.zoom}
-        padding={padding}
-        onPress={clearSelection}
-        onViewportChange={handleViewportChange}
-      >
-        <MapLayers
-          hazardLayer={hazardLayer}
-          pois={poiLayer.pois}
-          selectedReport={reportState.report}
-          onZoomTo={moveCamera}
-        />
-      </BaseMap>
-      <MapScrim height={selection ? insets.top : padding.top} />
-      <MapControls
-        hazardLayer={hazardLayer}
-        poiLayer={poiLayer}
-        isHidden={selection !== null}
-        onRecenter={centerOnPosition}
-      />
-      {selection && (
-        <SelectionSheet
-          selection={selection}
-          reportState={reportState}
-          onClose={clearSelection}
-          onHeightChange={setSheetHeight}
-        />
-      )}
-    </View>
-  );
+  // The native map holds its own camera, which only a remount resets.
+  const resetCount = useMapState((state) => state.resetCount);
+  return <HomeMap key={resetCount} />;
 }

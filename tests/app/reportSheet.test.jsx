@@ -1,10 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Share } from 'react-native';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { offsetCoordinate } from '../../functions/src/domain/geometry.js';
 import { callFunction, createTestUser, getDocument, listDocuments } from '../support/backend.js';
+import { startDriveFromPlanner } from '../support/drive.js';
 import { getMapCamera } from '../support/map.js';
-import { pressControl, renderApp, services, setOnline } from '../support/renderApp.jsx';
+import { pressControl, renderApp, restartApp, services, setOnline } from '../support/renderApp.jsx';
 import { createTestReport } from '../support/reports.js';
 
 const PHOTO_URLS = ['https://photos.example.test/1.jpg', 'https://photos.example.test/2.jpg'];
@@ -20,6 +22,52 @@ async function openOwnReport(fields) {
   await openReport(report, user);
   return report;
 }
+
+describe('a link', () => {
+  it('moves the map to a distant report', async () => {
+    const heidelberg = { lat: 49.41, lng: 8.69 };
+
+    await openReport(await createTestReport(heidelberg));
+
+    await waitFor(() => expect(getMapCamera()).toMatchObject(heidelberg));
+  });
+
+  it('says when its report no longer exists', async () => {
+    await renderApp({ path: '/report/deleted-report' });
+
+    expect(await screen.findByText('No longer on the map')).toBeOnTheScreen();
+  });
+
+  it('opens its report on a fresh install, after Welcome has reloaded the app', async () => {
+    const report = await createTestReport();
+    await renderApp({ isFreshInstall: true, path: `/report/${report.id}` });
+    await screen.findByRole('radio', { name: 'English' });
+
+    await restartApp();
+    await pressControl(/guest/);
+
+    expect(await screen.findByRole('heading', { name: 'Pothole' })).toBeOnTheScreen();
+  });
+
+  it('does not end a drive', async () => {
+    const view = await renderApp({ user: await createTestUser(), path: '/route-planner' });
+    await startDriveFromPlanner('Drive without a destination');
+
+    await act(async () => router.navigate('/report/shared-report'));
+
+    await waitFor(() => expect(view.getPathname()).toBe('/drive'));
+    expect(services.driveSession.getState().drive).not.toBeNull();
+  });
+
+  it('does not open its report again at the next start', async () => {
+    await openReport(await createTestReport());
+
+    await restartApp();
+    await screen.findByLabelText('Report: Pothole');
+
+    expect(screen.queryByRole('heading', { name: 'Pothole' })).not.toBeOnTheScreen();
+  });
+});
 
 describe('a guest', () => {
   it('sees the details of a tapped pin', async () => {
@@ -43,20 +91,6 @@ describe('a guest', () => {
     ]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
-  });
-
-  it('follows a link to a distant report', async () => {
-    const heidelberg = { lat: 49.41, lng: 8.69 };
-
-    await openReport(await createTestReport(heidelberg));
-
-    await waitFor(() => expect(getMapCamera()).toMatchObject(heidelberg));
-  });
-
-  it('learns that a linked report no longer exists', async () => {
-    await renderApp({ path: '/report/deleted-report' });
-
-    expect(await screen.findByText('No longer on the map')).toBeOnTheScreen();
   });
 
   it('shares the address, the coordinates and the link', async () => {
