@@ -34,6 +34,8 @@ export function NewReportForm({ header, storedDraft, initialCoordinate }) {
   const hasContent = hasDraftContent(draft) || draftPhotos.pendingCount > 0;
 
   async function handleBack() {
+    // Discarding would delete the photos of a report that is entering the Outbox.
+    if (isSending) return;
     if (hasContent && !(await confirmDiscard())) return;
     discardDraft();
     navigateBack();

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useFormat } from '../../context/LanguageContext.jsx';
 import { usePositionStore } from '../../context/PositionContext.jsx';
 import { usePermission } from '../../hooks/usePermission.js';
-import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { createFixPin, createManualPin, isFixUsable } from '../../utils/reportDraft.js';
 import { LocationPicker } from '../search/LocationPicker.jsx';
 import { Banner } from '../ui/Banner.jsx';
@@ -62,9 +62,7 @@ export function PinCard({ pin, category, address, isInvalid, onChange }) {
         <View aria-live="polite" className="flex-row items-center gap-3 px-3.5 py-2.5">
           <Icon name={icon} tone={iconTone} />
           <View className="flex-1">
-            <Text variant="strong">
-              {pin ? (address ?? isolateLeftToRight(formatCoordinate(pin))) : t('newReport.location')}
-            </Text>
+            <Text variant="strong">{pin ? getLocationText({ ...pin, address }) : t('newReport.location')}</Text>
             <Text variant="caption" tone={hintTone}>
               {t(`newReport.pinHint.${source}`, { accuracy: formatDistance(pin?.accuracyM ?? 0) })}
             </Text>

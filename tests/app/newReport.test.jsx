@@ -5,6 +5,7 @@ import { createPickerResult, getPendingResultAsync, launchImageLibraryAsync } fr
 import { locationMock } from 'expo-location';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { offsetCoordinate } from '../../functions/src/domain/geometry.js';
+import * as reportAuthorship from '../../services/reportAuthorship.js';
 import { backend, createTestUser, getDocument, listDocuments } from '../support/backend.js';
 import { dragMarker, panMap, pressMap } from '../support/map.js';
 import { startPotholeReport, takePhoto, waitForReport } from '../support/newReport.js';
@@ -131,6 +132,19 @@ describe('the draft', () => {
       note: 'Deep hole',
       photoUrls,
     });
+  });
+
+  it('cannot be left while it is being sent', async () => {
+    jest.spyOn(reportAuthorship, 'fetchIsReportAuthor').mockReturnValueOnce(new Promise(() => {}));
+    await createTestReport();
+    const view = await renderApp({ user });
+    await screen.findByLabelText('Report: Pothole');
+    await startPotholeReport();
+    await pressControl('Send report');
+
+    await pressControl('Back');
+
+    expect(view.getPathname()).toBe('/report/new');
   });
 
   it('and its photos are discarded only after a question', async () => {
