@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import useSWR from 'swr';
 import { useStoredState } from './useStoredState.js';
 
@@ -7,9 +8,13 @@ import { useStoredState } from './useStoredState.js';
  */
 export function useStoredRequest(storageKey, fetchData, revalidationKeys = []) {
   const [storedData, storeData] = useStoredState(storageKey);
-  const { data, error, isValidating, mutate } = useSWR(storageKey && [storageKey, ...revalidationKeys], fetchData, {
-    onSuccess: storeData,
-  });
+  const { data, error, isValidating, mutate } = useSWR([storageKey, ...revalidationKeys], fetchData);
+  const storeResponse = useEffectEvent(storeData);
+
+  // SWR's `onSuccess` can run after unmounting, and would store a user's data again after sign-out.
+  useEffect(() => {
+    if (data !== undefined) storeResponse(data);
+  }, [data]);
 
   const isStoredCopy = data === undefined && storedData !== undefined;
   return { data: data ?? storedData, isStoredCopy, error, isValidating, refresh: () => mutate() };
