@@ -6,14 +6,16 @@ import { isTransientError } from '../utils/errors.js';
 import { useServerAction } from './useServerAction.js';
 
 /**
- * Returns the `redemption` that a moderator looked up, and the actions that change its status. `onStale` is called when
- * the server has refused an action and the code's current status could not be loaded.
+ * Returns the `redemption` that a moderator looked up, and the actions that change its status. `isAlreadyUsed` is true
+ * for a use that `markUsed` did not record. `onStale` is called when the server has refused an action and the code's
+ * current status could not be loaded.
  */
 export function useCheckedCode(initialRedemption, onStale) {
   const { t } = useTranslation();
   const { backend } = useServices();
   const { runAction, pendingActionName } = useServerAction();
   const [redemption, setRedemption] = useState(initialRedemption);
+  const [hasChangedStatus, setHasChangedStatus] = useState(false);
   // One id for all attempts, so that a retry after a lost response is not refused as a second use.
   const [requestId] = useState(randomUUID);
   const { code, cost } = redemption;
@@ -28,7 +30,10 @@ export function useCheckedCode(initialRedemption, onStale) {
 
   async function changeStatus(action) {
     const { response, error } = await runAction(action);
-    if (response) setRedemption(response);
+    if (response) {
+      setRedemption(response);
+      setHasChangedStatus(true);
+    }
     // A refusal means that the code was used, was cancelled or expired after the lookup.
     if (error && !isTransientError(error)) await reloadRedemption();
   }
@@ -64,5 +69,6 @@ export function useCheckedCode(initialRedemption, onStale) {
     });
   }
 
-  return { redemption, pendingActionName, markUsed, cancelCode };
+  const isAlreadyUsed = redemption.status === 'used' && !hasChangedStatus;
+  return { redemption, isAlreadyUsed, pendingActionName, markUsed, cancelCode };
 }

@@ -8,8 +8,11 @@ import { TermsRow } from '../rewards/TermsRow.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
 import { Text } from '../ui/Text.jsx';
 
+/** At a till, the check mark of a used code would read as approval. */
+const ALREADY_USED_STYLE = { icon: 'alert-octagon', tone: 'danger' };
+
 /** What a code was bought for, its status and its history. It never names the code's owner. */
-export function CodeDetails({ redemption }) {
+export function CodeDetails({ redemption, isAlreadyUsed }) {
   const { t } = useTranslation();
   const { formatCalendarDate, formatDateTime, formatNumber } = useFormat();
   const { createdAtMs, usedAtMs, cancelledAtMs } = redemption;
@@ -21,12 +24,12 @@ export function CodeDetails({ redemption }) {
     { label: t('couponEditor.cost'), value: formatNumber(redemption.cost) },
   ].filter((detail) => detail.value);
 
-  const statusStyle = REDEMPTION_STATUS_STYLES[redemption.status];
+  const statusStyle = isAlreadyUsed ? ALREADY_USED_STYLE : REDEMPTION_STATUS_STYLES[redemption.status];
   const codeWithStatus = (
     <>
       <IconTile {...statusStyle} size={76} />
-      <Text aria-live="polite" variant="subheading" tone={statusStyle.tone} align="center">
-        {t(`redemption.status.${redemption.status}`)}
+      <Text role="heading" aria-live="polite" variant="subheading" tone={statusStyle.tone} align="center">
+        {isAlreadyUsed ? t('errors.code_already_used') : t(`redemption.status.${redemption.status}`)}
       </Text>
       <CodeText code={redemption.code} isValid={redemption.status === 'ready'} />
     </>

@@ -13,7 +13,10 @@ const CANCELLABLE_STATUSES = ['ready', 'expired'];
 export function CodeResult({ initialRedemption, onClose }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { redemption, pendingActionName, markUsed, cancelCode } = useCheckedCode(initialRedemption, onClose);
+  const { redemption, isAlreadyUsed, pendingActionName, markUsed, cancelCode } = useCheckedCode(
+    initialRedemption,
+    onClose,
+  );
   const isDisabled = !isOnline || pendingActionName !== null;
 
   useBackHandler(onClose);
@@ -33,7 +36,7 @@ export function CodeResult({ initialRedemption, onClose }) {
   return (
     <Screen label={t('moderation.title')} title={t('codeCheck.title')} onBack={onClose} footer={footer}>
       <OfflineNotice />
-      <CodeDetails redemption={redemption} />
+      <CodeDetails redemption={redemption} isAlreadyUsed={isAlreadyUsed} />
       {CANCELLABLE_STATUSES.includes(redemption.status) && (
         <Button
           label={t('codeCheck.cancel.label')}

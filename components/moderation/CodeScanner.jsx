@@ -16,22 +16,23 @@ const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 function Viewfinder({ onScan, onClose }) {
   const { t } = useTranslation();
   const { CameraView } = useServices().photos;
-  const [warning, setWarning] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
 
   function handleBarcodeScanned({ data }) {
     const result = redemptionCodeSchema.safeParse(data);
     if (result.success) onScan(result.data);
-    else setWarning(t('codeCheck.foreignQrCode'));
+    else setErrorMessage(t('codeCheck.foreignQrCode'));
   }
 
   return (
     <>
+      {errorMessage && <Banner icon="alert" tone="danger" message={errorMessage} />}
       <View className="aspect-square w-full items-center justify-center overflow-hidden rounded-[32px] bg-card">
         <CameraView
           style={StyleSheet.absoluteFill}
           barcodeScannerSettings={SCANNER_SETTINGS}
           onBarcodeScanned={handleBarcodeScanned}
-          onMountError={() => setWarning(t('codeCheck.cameraFailed'))}
+          onMountError={() => setErrorMessage(t('codeCheck.cameraFailed'))}
         />
         <View className="aspect-square w-3/5 rounded-3xl border-4 border-white" />
         <IconButton
@@ -41,11 +42,7 @@ function Viewfinder({ onScan, onClose }) {
           className="absolute end-3 top-3"
         />
       </View>
-      <Banner
-        icon={warning ? 'alert' : 'qrcode-scan'}
-        tone={warning ? 'warning' : 'accentText'}
-        message={warning ?? t('codeCheck.scanHint')}
-      />
+      {!errorMessage && <Banner icon="qrcode-scan" message={t('codeCheck.scanHint')} />}
     </>
   );
 }

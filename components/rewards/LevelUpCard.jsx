@@ -37,8 +37,8 @@ export function LevelUpCard({ level, onClose }) {
       >
         <GradientCard className="flex-row items-center gap-3.5 p-4">
           <Animated.View entering={ZoomIn.delay(200)}>
-            <View className="h-16 w-16 items-center justify-center rounded-[20px] bg-white/15">
-              <Icon name="shield-star" size={44} color={REWARD_COLORS.gold} />
+            <View className="h-14 w-14 items-center justify-center rounded-[18px] bg-white/15">
+              <Icon name="shield-star" size={38} color={REWARD_COLORS.gold} />
               <Icon name="creation" size={22} tone="white" style={{ position: 'absolute', top: -4, end: -4 }} />
             </View>
           </Animated.View>

@@ -249,7 +249,8 @@ describe('check code', () => {
 
     await pressAndConfirm('Mark as used');
 
-    expect(await screen.findByText('Used on')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Used' })).toBeOnTheScreen();
+    expect(screen.getByText('Used on')).toBeOnTheScreen();
     expect(await listDocuments('redemptions')).toMatchObject([{ status: 'used' }]);
   });
 
@@ -260,8 +261,8 @@ describe('check code', () => {
 
     await pressAndConfirm('Mark as used');
 
-    expect(await screen.findByText('This code has already been used.')).toBeOnTheScreen();
-    expect(await screen.findByText('Used on')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'This code has already been used.' })).toBeOnTheScreen();
+    expect(screen.getByText('Used on')).toBeOnTheScreen();
   });
 
   it('cancels a code and refunds its cost', async () => {
