@@ -9,12 +9,12 @@ async function loadFormatters(code) {
 }
 
 it.each([
-  ['en', 6.4, '6 m'],
-  ['en', 243, '240 m'],
-  ['en', 996, '1 km'],
-  ['de', 1140, '1,1 km'],
-  ['ar', 240, '٢٤٠ م'],
-  ['ku', 1500, '١٫٥ کم'],
+  ['en', 6.4, '6\u00a0m'],
+  ['en', 243, '240\u00a0m'],
+  ['en', 996, '1\u00a0km'],
+  ['de', 1140, '1,1\u00a0km'],
+  ['ar', 240, '٢٤٠\u00a0م'],
+  ['ku', 1500, '١٫٥\u00a0کم'],
 ])('formats a distance in %s: %d m as "%s"', async (code, distanceM, expectedText) => {
   expect((await loadFormatters(code)).formatDistance(distanceM)).toBe(expectedText);
 });
