@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAuth } from '../context/AuthContext.jsx';
 import { useOutboxItems, useSentReports } from '../context/OutboxContext.jsx';
 import { usePosition } from '../context/PositionContext.jsx';
+import { getGridRanges } from '../functions/src/domain/geohashRanges.js';
 import { loadAlertLog } from '../services/alertLog.js';
 import { advanceAreaCenter, getAreaBounds } from '../utils/alertArea.js';
 import { takeDueProximityAlerts } from '../utils/alertSelection.js';
@@ -15,7 +16,8 @@ export function useProximityAlerts(onAlerts) {
   const sentReports = useSentReports();
   const [alertLog, setAlertLog] = useState(null);
   const [areaCenter, setAreaCenter] = useState(position);
-  const { reports, status } = useReportsInBounds(areaCenter && getAreaBounds(areaCenter, profile.alertRadiusM));
+  const areaBounds = areaCenter && getAreaBounds(areaCenter, profile.alertRadiusM);
+  const { reports, status } = useReportsInBounds(areaBounds, getGridRanges);
   const handleAlerts = useEffectEvent(onAlerts);
 
   const nextAreaCenter = position && advanceAreaCenter(areaCenter, position);

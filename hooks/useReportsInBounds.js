@@ -11,8 +11,8 @@ import { useNowMs } from './useNowMs.js';
 
 const NO_REPORTS = [];
 
-function createCover(bounds) {
-  return { bounds, ranges: bounds && getGeohashRanges(bounds) };
+function createCover(bounds, getRanges) {
+  return { bounds, ranges: bounds && getRanges(bounds) };
 }
 
 function getStatus({ bounds, result, isOnline }) {
@@ -26,12 +26,12 @@ function getStatus({ bounds, result, isOnline }) {
  * `offline` or `error`. Unless it is `ready`, the reports are the last loaded ones. `isTruncated` means that a query
  * limit cut the result, and `loadedReports` adds the reports that were loaded around `bounds`.
  */
-export function useReportsInBounds(bounds) {
+export function useReportsInBounds(bounds, getRanges = getGeohashRanges) {
   const { firestore } = useServices().backend;
   const replaceReports = useMapState((state) => state.replaceReports);
   const isOnline = useIsOnline();
   const nowMs = useNowMs();
-  const [cover, setCover] = useState(() => createCover(bounds));
+  const [cover, setCover] = useState(() => createCover(bounds, getRanges));
   const [lastResult, setLastResult] = useState(null);
   const { ranges } = cover;
   const result = lastResult?.ranges === ranges ? lastResult : null;
@@ -39,7 +39,7 @@ export function useReportsInBounds(bounds) {
   if (!shallow(bounds, cover.bounds)) {
     // The listeners stay while they cover the bounds. A truncated result is replaced, since smaller ranges may fit.
     const canKeepRanges = bounds && ranges && !result?.isTruncated && areBoundsCovered(bounds, ranges);
-    setCover(canKeepRanges ? { bounds, ranges } : createCover(bounds));
+    setCover(canKeepRanges ? { bounds, ranges } : createCover(bounds, getRanges));
   }
 
   useEffect(() => {
@@ -71,6 +71,6 @@ export function useReportsInBounds(bounds) {
     status,
     // It holds while the next result loads, so that a pan over a dense area does not toggle it.
     isTruncated: ['ready', 'loading'].includes(status) && Boolean(lastResult?.isTruncated),
-    retry: () => setCover(createCover(bounds)),
+    retry: () => setCover(createCover(bounds, getRanges)),
   };
 }

@@ -1,4 +1,4 @@
-import { getGeohashRanges } from '../functions/src/domain/geohashRanges.js';
+import { getGridRanges } from '../functions/src/domain/geohashRanges.js';
 import { getAreaBounds } from '../utils/alertArea.js';
 import { createWarningSelector, WARNING_DISTANCE_M } from '../utils/alertSelection.js';
 import { applyHazards, applyPosition, applyRoute } from '../utils/driveState.js';
@@ -47,7 +47,7 @@ export function createDriveController({ store, settings, backend, driveLocation,
   function subscribeToArea(areaCenter) {
     const bounds = getAreaBounds(areaCenter, Math.max(settings.alertRadiusM, WARNING_DISTANCE_M));
     unsubscribeFromReports?.();
-    unsubscribeFromReports = subscribeToReports(backend.firestore, getGeohashRanges(bounds), {
+    unsubscribeFromReports = subscribeToReports(backend.firestore, getGridRanges(bounds), {
       onChange: ({ reports, isTruncated }) => addReports({ reports, completeBounds: isTruncated ? null : bounds }),
       // The known hazards still warn, and the next area subscribes again.
       onError() {},

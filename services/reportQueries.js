@@ -50,6 +50,8 @@ export function subscribeToReports(firestore, ranges, { onChange, onOffline, onE
   );
   return () => {
     clearTimeout(offlineTimeoutId);
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    // Firestore shares one server listener between equal queries. Deferring lets the caller's next subscription take
+    // over the ranges that it keeps, whose reports are then not read again.
+    queueMicrotask(() => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()));
   };
 }

@@ -1,6 +1,6 @@
 import { getBoundsAround, getDistanceM } from '../functions/src/domain/geometry.js';
 
-/** The area of live reports follows the user in steps, since each step reads every report in it again. */
+/** The area of live reports follows the user in steps, since each step subscribes to it again. */
 const AREA_STEP_M = 500;
 /** Covers the distance that a vehicle travels while the next area loads. */
 const AREA_MARGIN_M = 200;

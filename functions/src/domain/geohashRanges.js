@@ -5,6 +5,7 @@ import ngeohash from 'ngeohash';
 
 export const MAX_RANGE_COUNT = 8;
 const MAX_CELL_COUNT = 1000;
+const MAX_GRID_CELL_COUNT = 32;
 const BITS_PER_CHARACTER = 5;
 /** Cells of 38 by 19 m. */
 const MAX_BIT_DEPTH = 8 * BITS_PER_CHARACTER;
@@ -15,6 +16,10 @@ const PREFIX_TERMINATOR = '~';
 function formatGeohash(integerGeohash) {
   const digits = integerGeohash.toString(32).padStart(MAX_BIT_DEPTH / BITS_PER_CHARACTER, '0');
   return Array.from(digits, (digit) => GEOHASH_ALPHABET[parseInt(digit, 32)]).join('');
+}
+
+function formatRange({ first, last }) {
+  return { start: formatGeohash(first), end: formatGeohash(last) + PREFIX_TERMINATOR };
 }
 
 function parseGeohash(geohash) {
@@ -43,10 +48,9 @@ function mergeIntervals(unsortedIntervals, maxRangeCount) {
   const intervals = [...unsortedIntervals].sort((a, b) => a.first - b.first);
   const splitIndexes = findLargestGapIndexes(intervals, maxRangeCount - 1);
   const endIndexes = [...splitIndexes, intervals.length];
-  return [0, ...splitIndexes].map((startIndex, rangeIndex) => ({
-    start: formatGeohash(intervals[startIndex].first),
-    end: formatGeohash(intervals[endIndexes[rangeIndex] - 1].last) + PREFIX_TERMINATOR,
-  }));
+  return [0, ...splitIndexes].map((startIndex, rangeIndex) =>
+    formatRange({ first: intervals[startIndex].first, last: intervals[endIndexes[rangeIndex] - 1].last }),
+  );
 }
 
 export function splitAtAntimeridian(bounds) {
@@ -64,16 +68,25 @@ function estimateCellCount(boxes, bitDepth) {
   return boxes.reduce((cellCount, box) => cellCount + countBoxCells(box), 0);
 }
 
-/** Returns at most `maxRangeCount` sorted, disjoint ranges that contain every coordinate in `bounds`. */
-export function getGeohashRanges(bounds, maxRangeCount = MAX_RANGE_COUNT) {
+/** Returns the intervals of the finest cells that cover `bounds` without exceeding about `maxCellCount`. */
+function getCoveringIntervals(bounds, maxCellCount) {
   const boxes = splitAtAntimeridian(bounds);
   let bitDepth = MAX_BIT_DEPTH;
-  while (estimateCellCount(boxes, bitDepth) > MAX_CELL_COUNT) bitDepth -= 2;
+  while (estimateCellCount(boxes, bitDepth) > maxCellCount) bitDepth -= 2;
 
-  const intervals = boxes
+  return boxes
     .flatMap(({ south, west, north, east }) => ngeohash.bboxes_int(south, west, north, east, bitDepth))
     .map((cell) => getCellInterval(cell, bitDepth));
-  return mergeIntervals(intervals, maxRangeCount);
+}
+
+/** Returns at most `maxRangeCount` sorted, disjoint ranges that contain every coordinate in `bounds`. */
+export function getGeohashRanges(bounds, maxRangeCount = MAX_RANGE_COUNT) {
+  return mergeIntervals(getCoveringIntervals(bounds, MAX_CELL_COUNT), maxRangeCount);
+}
+
+/** Returns one range for each coarse cell in `bounds`. Bounds that follow a vehicle keep most of these ranges. */
+export function getGridRanges(bounds) {
+  return getCoveringIntervals(bounds, MAX_GRID_CELL_COUNT).map(formatRange);
 }
 
 /** Returns at most `maxRangeCount` sorted, disjoint ranges that contain `cells`: geohashes of one length, up to 8. */

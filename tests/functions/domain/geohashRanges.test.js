@@ -3,6 +3,7 @@ import ngeohash from 'ngeohash';
 import {
   areBoundsCovered,
   getGeohashRanges,
+  getGridRanges,
   getRangesForCells,
   isGeohashInRanges,
   MAX_RANGE_COUNT,
@@ -115,5 +116,22 @@ describe('areBoundsCovered', () => {
         return !areBoundsCovered(bounds, ranges) || corners.every((corner) => isCoordinateInRanges(corner, ranges));
       }),
     );
+  });
+});
+
+describe('getGridRanges', () => {
+  it('contains every coordinate in the bounds', () => {
+    fc.assert(
+      fc.property(areaArbitrary, ({ bounds, coordinate }) => isCoordinateInRanges(coordinate, getGridRanges(bounds))),
+    );
+  });
+
+  it('keeps most ranges when the bounds move by 500 m', () => {
+    const getRangeStarts = (center) => getGridRanges(getBoundsAround(center, 1200)).map((range) => range.start);
+    const previousStarts = getRangeStarts(BAGHDAD);
+
+    const starts = getRangeStarts(offsetCoordinate(BAGHDAD, { northM: 500 }));
+
+    expect(starts.filter((start) => previousStarts.includes(start)).length / starts.length).toBeGreaterThan(0.7);
   });
 });
