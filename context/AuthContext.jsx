@@ -1,5 +1,5 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import useSWR from 'swr';
 import {
   endSession,
@@ -28,10 +28,10 @@ export function AuthProvider({ children }) {
     if (!isRestored) return;
     return onAuthStateChanged(auth, (user) => {
       const currentUid = user?.uid ?? null;
-      storeSessionUid(currentUid);
+      storeSessionUid(services, currentUid);
       setSession((previous) => (previous.uid === currentUid ? previous : { uid: currentUid, profile: null }));
     });
-  }, [auth, isRestored]);
+  }, [auth, isRestored, services]);
 
   useEffect(() => {
     if (!uid) return;
@@ -53,4 +53,16 @@ export function AuthProvider({ children }) {
  */
 export function useAuth() {
   return useContext(AuthContext);
+}
+
+/** Calls `onSignOut` when a session ends, which includes the deletion of the account. */
+export function useSignOutEffect(onSignOut) {
+  const isSignedIn = Boolean(useAuth().uid);
+  const wasSignedInRef = useRef(isSignedIn);
+  const handleSignOut = useEffectEvent(onSignOut);
+
+  useEffect(() => {
+    if (wasSignedInRef.current && !isSignedIn) handleSignOut();
+    wasSignedInRef.current = isSignedIn;
+  }, [isSignedIn]);
 }

@@ -2,9 +2,11 @@ import { signOut } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 import { convertSnapshot } from './firestoreRecords.js';
 import { unregisterFromPush } from './pushRegistration.js';
-import { getUserKey, readJson, removeKey, removeKeysWithPrefix, writeJson } from './storage.js';
+import { getUserKey, listKeysWithPrefix, readJson, removeKey, removeKeysWithPrefix, writeJson } from './storage.js';
 
 const SESSION_UID_KEY = 'sessionUid';
+/** The user's values that the server cannot restore. Only `endSession` erases them. */
+const UNSENT_VALUE_NAMES = ['outbox', 'reportDraft', 'pendingRedemptionIds'];
 
 const getProfileKey = (uid) => getUserKey(uid, 'profile');
 
@@ -14,8 +16,21 @@ export async function readStoredSession() {
   return { uid, profile: uid && (await readJson(getProfileKey(uid))) };
 }
 
-export function storeSessionUid(uid) {
-  return uid ? writeJson(SESSION_UID_KEY, uid) : removeKey(SESSION_UID_KEY);
+async function removeCachedValues({ secureStorage }, uid) {
+  const keyPrefix = getUserKey(uid, '');
+  const unsentKeys = UNSENT_VALUE_NAMES.map((name) => getUserKey(uid, name));
+  const cachedKeys = (await listKeysWithPrefix(keyPrefix)).filter((key) => !unsentKeys.includes(key));
+  await Promise.all([...cachedKeys.map(removeKey), secureStorage.removeKeysWithPrefix(keyPrefix)]);
+}
+
+/**
+ * Stores Auth's current `uid` or null, and removes the cached values of a previous user. Auth drops a user without
+ * `endSession` when the account was deleted or disabled while the app was closed.
+ */
+export async function storeSessionUid(services, uid) {
+  const previousUid = await readJson(SESSION_UID_KEY);
+  await writeJson(SESSION_UID_KEY, uid);
+  if (previousUid && previousUid !== uid) await removeCachedValues(services, previousUid);
 }
 
 /** Follows the `users` document of `uid` and stores a copy for offline starts. Returns the unsubscribe function. */
@@ -31,7 +46,8 @@ export function subscribeToProfile(firestore, uid, { onProfile, onAccountDeleted
   }
   // The rules end this listener only when the user has signed out, which `onAuthStateChanged` reports.
   const ignoreError = () => {};
-  return onSnapshot(doc(firestore, 'users', uid), handleSnapshot, ignoreError);
+  // After an offline start, the server's confirmation that the document is missing changes only the metadata.
+  return onSnapshot(doc(firestore, 'users', uid), { includeMetadataChanges: true }, handleSnapshot, ignoreError);
 }
 
 /** Refreshes the ID token when its `role` claim differs from the profile's `role`. */
@@ -43,7 +59,7 @@ export async function synchronizeRoleClaim(auth, role) {
   if ((claims.role ?? 'user') !== role) await user.getIdToken(true);
 }
 
-/** Signs out, and erases everything that this phone stores for `uid`. */
+/** Signs out, and erases everything that this phone stores for `uid` and for the guest who preceded the sign-in. */
 export async function endSession(services, uid) {
   const { backend, secureStorage, photos } = services;
   await unregisterFromPush(services);
@@ -51,6 +67,7 @@ export async function endSession(services, uid) {
   const keyPrefix = getUserKey(uid, '');
   await Promise.all([
     removeKeysWithPrefix(keyPrefix),
+    removeKeysWithPrefix(getUserKey('guest', '')),
     secureStorage.removeKeysWithPrefix(keyPrefix),
     photos.deleteUserPhotos(uid),
   ]);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../ui/Screen.jsx';
 import { StateView } from '../ui/StateView.jsx';
 
-/** The root error boundary's screen. It renders outside the root layout's providers. */
+/** The root error boundary's screen, outside the root layout's providers. The boundary hides the splash screen. */
 export function CrashScreen({ retry }) {
   const { t } = useTranslation();
   return (

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../context/AuthContext.jsx';
+import { useIsOnline } from '../../context/ConnectivityContext.jsx';
 import { useSignInGate } from '../../context/SignInGateContext.jsx';
+import { ErrorState } from '../ui/ErrorState.jsx';
 import { Screen } from '../ui/Screen.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
 import { StateView } from '../ui/StateView.jsx';
@@ -13,21 +15,19 @@ export function SignedInOnly({ icon = 'account-lock', message, children, ...scre
   const { t } = useTranslation();
   const { uid, profile } = useAuth();
   const { requireSignIn } = useSignInGate();
+  const isOnline = useIsOnline();
   if (profile) return children;
+  if (uid) return <Screen {...screenProps}>{isOnline ? <Skeleton /> : <ErrorState />}</Screen>;
 
   return (
     <Screen {...screenProps}>
-      {uid ? (
-        <Skeleton />
-      ) : (
-        <StateView
-          icon={icon}
-          title={t('errors.sign_in_required')}
-          message={message}
-          actionLabel={t('common.signIn')}
-          onAction={requireSignIn}
-        />
-      )}
+      <StateView
+        icon={icon}
+        title={t('errors.sign_in_required')}
+        message={message}
+        actionLabel={t('common.signIn')}
+        onAction={requireSignIn}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
 import { locationMock } from 'expo-location';
+import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
+import { listKeysWithPrefix, writeJson } from '../../services/storage.js';
+import { estimateViewport } from '../../utils/viewport.js';
 import { backend, createTestUser, getDocument } from '../support/backend.js';
 import { pressControl, renderApp, restartApp, setOnline } from '../support/renderApp.jsx';
 
@@ -20,21 +24,37 @@ it('leads from an unknown link to the map', async () => {
   expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
 });
 
-it('recovers from a render error through the error screen', async () => {
-  const logError = jest.spyOn(console, 'error').mockImplementation();
-  const MapView = jest.fn(() => null);
-  await renderApp({ path: '/nearby', prepareServices: (services) => (services.maps = { ...services.maps, MapView }) });
-  MapView.mockImplementation(() => {
-    throw new Error('The map failed to render');
+describe('the error screen', () => {
+  const MapView = jest.fn();
+  // jest-expo gives each importer its own wrapper around one shared mock function.
+  const hideSplashScreen = requireNativeModule('ExpoSplashScreen').hide.getMockImplementation();
+
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    MapView.mockImplementation(() => {
+      throw new Error('MapView failed to render');
+    });
+    const prepareServices = (services) => Object.assign(services, { maps: { ...services.maps, MapView } });
+    await renderApp({ path: '/profile', prepareServices });
+    await screen.findByRole('tab', { name: 'Map' });
+    hideSplashScreen.mockClear();
+    await pressControl('Map', 'tab');
+    await screen.findByText('Something went wrong');
   });
-  await pressControl('Map', 'tab');
-  await screen.findByText('Something went wrong');
 
-  MapView.mockImplementation(() => null);
-  await pressControl('Try again');
+  afterEach(() => console.error.mockRestore());
 
-  expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
-  logError.mockRestore();
+  it('hides the splash screen', () => {
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  it('renders the app again on retry', async () => {
+    MapView.mockImplementation(() => null);
+
+    await pressControl('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+  });
 });
 
 it('explains a permission, and lets the system ask only after Continue', async () => {
@@ -58,22 +78,48 @@ it("stores a changed language in the user's profile", async () => {
   await waitFor(async () => expect((await getDocument(`users/${user.uid}`)).language).toBe('de'));
 });
 
-it('shows the balance after an offline restart', async () => {
-  await renderApp({ user: await createTestUser({ points: 40 }) });
-  await screen.findByLabelText('40 points');
+describe('after an offline restart', () => {
+  let user;
 
-  await setOnline(false);
-  await restartApp();
+  beforeEach(async () => {
+    user = await createTestUser({ points: 40 });
+    await renderApp({ user, path: '/profile' });
+    await screen.findByText(user.displayName);
+    await setOnline(false);
+    await restartApp({ path: '/profile' });
+  });
 
-  expect(await screen.findByLabelText('40 points')).toBeOnTheScreen();
+  it('shows the stored profile', async () => {
+    expect(await screen.findByLabelText('Points: 40')).toBeOnTheScreen();
+  });
+
+  it('signs out on reconnect when the account was deleted on another phone', async () => {
+    await backend.firestore.doc(`users/${user.uid}`).delete();
+
+    await setOnline(true);
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
 });
 
-it('signs out when the account is deleted on another phone', async () => {
-  const user = await createTestUser({ displayName: 'Dilan' });
-  await renderApp({ user, path: '/profile' });
-  await screen.findByText('Dilan');
+it('says that there is no connection when the profile has never loaded', async () => {
+  const prepareServices = () => setOnline(false);
 
-  await backend.firestore.doc(`users/${user.uid}`).delete();
+  await renderApp({ user: await createTestUser(), path: '/settings/alerts', prepareServices });
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
+
+it('erases the last map area, its reports and its places on sign-out', async () => {
+  const listMapKeys = async () => [...(await listKeysWithPrefix('map.')), ...(await listKeysWithPrefix('pois/'))];
+  await writeJson('map.viewport', estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 15 }));
+  await writeJson('map.reports', []);
+  await writeJson('pois/tile', { key: 'tile', pois: [] });
+  await renderApp({ user: await createTestUser(), path: '/profile' });
+  await pressControl('Sign out');
+  await screen.findByText('Sign out?');
+
+  await pressControl('Sign out');
+
+  await waitFor(async () => expect(await listMapKeys()).toEqual([]));
 });
