@@ -12,22 +12,24 @@ export function SignInGateProvider({ children }) {
   function requireSignIn(action) {
     if (uid) return action?.();
     pendingActionRef.current = action;
-    router.push('/sign-in');
+    router.navigate('/sign-in');
   }
 
   function finishSignIn() {
-    const pendingAction = pendingActionRef.current;
-    pendingActionRef.current = null;
     navigateBack();
-    pendingAction?.();
+    pendingActionRef.current?.();
   }
 
-  return <SignInGateContext value={{ requireSignIn, finishSignIn }}>{children}</SignInGateContext>;
+  function clearPendingAction() {
+    pendingActionRef.current = null;
+  }
+
+  return <SignInGateContext value={{ requireSignIn, finishSignIn, clearPendingAction }}>{children}</SignInGateContext>;
 }
 
 /**
- * Returns `{ requireSignIn, finishSignIn }`. `requireSignIn(action)` runs `action` at once for a signed-in user. For a
- * guest it opens the sign-in screen, whose `finishSignIn()` returns and runs `action`.
+ * `requireSignIn(action)` runs `action` at once for a signed-in user. For a guest it opens the sign-in screen, which
+ * calls `finishSignIn()` to return and run `action`, and `clearPendingAction()` when it closes.
  */
 export function useSignInGate() {
   return useContext(SignInGateContext);

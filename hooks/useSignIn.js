@@ -9,16 +9,19 @@ import { CODE_RESEND_INTERVAL_MS } from '../functions/src/domain/signIn.js';
 export function useSignIn() {
   const { auth, callFunction } = useServices().backend;
   const { language } = useLanguage();
-  const { finishSignIn } = useSignInGate();
+  const { finishSignIn, clearPendingAction } = useSignInGate();
   const [step, setStep] = useState('email');
   const [challenge, setChallenge] = useState(null);
   const [isComplete, setIsComplete] = useState(false);
   const handleComplete = useEffectEvent(finishSignIn);
+  const handleUnmount = useEffectEvent(clearPendingAction);
 
   // As an effect, a response that arrives after the user has left the screen navigates nowhere.
   useEffect(() => {
     if (isComplete) handleComplete();
   }, [isComplete]);
+
+  useEffect(() => () => handleUnmount(), []);
 
   async function requestCode(email) {
     // The server would refuse a second mail this soon, and the first code is still valid.

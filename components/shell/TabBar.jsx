@@ -66,7 +66,7 @@ export function TabBar({ state, navigation, insets }) {
           />
         ))}
       </View>
-      <NewReportButton onPress={() => requireSignIn(() => router.push('/report/new'))} />
+      <NewReportButton onPress={() => requireSignIn(() => router.navigate('/report/new'))} />
     </View>
   );
 }

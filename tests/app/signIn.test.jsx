@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { backend, createTestUser, listDocuments } from '../support/backend.js';
 import { pressControl, renderApp, restartApp, setOnline } from '../support/renderApp.jsx';
 import { createTestEmail, createWrongCode, readSignInCode } from '../support/signIn.js';
@@ -117,4 +118,30 @@ it('sends a new code after a minute', async () => {
   await enterText('6-digit code', await readSignInCode(email));
 
   expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+});
+
+describe("a guest's action", () => {
+  let user;
+
+  beforeEach(async () => {
+    user = await createTestUser();
+    await renderApp({ path: '/profile' });
+    await pressControl('Report a hazard');
+  });
+
+  it('resumes after the sign-in', async () => {
+    await signInOnScreen(user.email);
+
+    expect(await screen.findByRole('heading', { name: 'New report' })).toBeOnTheScreen();
+  });
+
+  it('does not resume after a later sign-in when the guest went back', async () => {
+    await pressControl('Back');
+    act(() => router.navigate('/sign-in'));
+
+    await signInOnScreen(user.email);
+
+    expect(await screen.findByText(user.displayName)).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'New report' })).toBeNull();
+  });
 });
