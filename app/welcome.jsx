@@ -1,60 +1,49 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import appIcon from '../assets/icon.png';
 import { LanguagePicker } from '../components/language/LanguagePicker.jsx';
+import { WelcomeHeader } from '../components/shell/WelcomeHeader.jsx';
 import { Button } from '../components/ui/Button.jsx';
+import { IconButton } from '../components/ui/IconButton.jsx';
 import { Screen } from '../components/ui/Screen.jsx';
-import { Text } from '../components/ui/Text.jsx';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout.js';
 import { useWelcomeState } from '../hooks/useWelcomeState.js';
-import { ACCENT_SHADOW } from '../utils/theme.js';
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();
   const { completeWelcome } = useWelcomeState();
+  const isCompactLayout = useIsCompactLayout();
+  const privacyButtonProps = {
+    label: t('welcome.privacy'),
+    icon: 'shield-lock-outline',
+    onPress: () => router.navigate('/settings/privacy'),
+  };
 
-  async function continueTo(path) {
+  async function leaveWelcome(path) {
     await completeWelcome();
     router.replace(path);
   }
 
   const footer = (
     <>
-      <Button label={t('common.signIn')} onPress={() => continueTo('/sign-in')} />
-      <Button label={t('welcome.browseAsGuest')} variant="secondary" onPress={() => continueTo('/')} />
+      <Button label={t('common.signIn')} onPress={() => leaveWelcome('/sign-in')} />
+      <Button label={t('welcome.browseAsGuest')} variant="secondary" onPress={() => leaveWelcome('/')} />
     </>
   );
 
   return (
     <Screen footer={footer}>
       <Animated.View entering={FadeInDown.duration(400)} style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <View className="items-center gap-1.5 pb-2 pt-6">
-          <View className="mb-4 rounded-[30px]" style={ACCENT_SHADOW}>
-            <Image source={appIcon} style={{ width: 96, height: 96, borderRadius: 30 }} />
-          </View>
-          <Text variant="label" tone="accentText" align="center">
-            {t('welcome.label')}
-          </Text>
-          <Text role="heading" variant="display" align="center">
-            {t('common.appName')}
-          </Text>
-          <Text tone="secondary" align="center">
-            {t('welcome.description')}
-          </Text>
-        </View>
+        <WelcomeHeader iconSize={isCompactLayout ? 52 : 96} />
       </Animated.View>
       <Animated.View entering={FadeInDown.delay(150).duration(400)}>
         <LanguagePicker isGrid />
       </Animated.View>
-      <Button
-        label={t('welcome.privacy')}
-        icon="shield-lock-outline"
-        variant="plain"
-        isCompact
-        onPress={() => router.push('/settings/privacy')}
-      />
+      {isCompactLayout ? (
+        <IconButton {...privacyButtonProps} className="absolute end-5 top-2" />
+      ) : (
+        <Button {...privacyButtonProps} variant="plain" isCompact />
+      )}
     </Screen>
   );
 }

@@ -6,8 +6,7 @@ const LONG_DURATION_MS = 7000;
 
 /**
  * Shows a banner at the top of the app, and announces it to screen readers.
- *
- * @param {{ title: string, message?: string, tone?: 'info' | 'success' | 'danger' | 'points', icon?: string, onPress?: Function }} toast
+ * `tone` is `info`, `success`, `warning`, `danger` or `points`.
  */
 export function showToast({ title, message, tone = 'info', icon, onPress }) {
   const visibilityTime = onPress || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;

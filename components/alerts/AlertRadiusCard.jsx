@@ -21,6 +21,7 @@ export function AlertRadiusCard({ radiusM, onChange }) {
   const { formatDistance } = useFormat();
   const [unsavedRadiusM, setUnsavedRadiusM] = useState(null);
   const shownRadiusM = unsavedRadiusM ?? radiusM;
+  const rangeText = `${formatDistance(MIN_ALERT_RADIUS_M)} – ${formatDistance(MAX_ALERT_RADIUS_M)}`;
 
   async function saveRadius(nextRadiusM) {
     await onChange(nextRadiusM);
@@ -60,11 +61,9 @@ export function AlertRadiusCard({ radiusM, onChange }) {
         style={{ height: 48 }}
       />
       {/* On iOS the slider runs in the direction of the phone's language, not the app's, so its ends have no labels. */}
-      <Text
-        variant="captionStrong"
-        tone="secondary"
-        align="center"
-      >{`${formatDistance(MIN_ALERT_RADIUS_M)} – ${formatDistance(MAX_ALERT_RADIUS_M)}`}</Text>
+      <Text variant="captionStrong" tone="secondary" align="center">
+        {rangeText}
+      </Text>
       <Text variant="caption" tone="secondary" className="mt-3">
         {t('alerts.radiusHint', { distance: formatDistance(WARNING_DISTANCE_M) })}
       </Text>

@@ -4,6 +4,7 @@ import { HAZARD_CATEGORIES } from '../../functions/src/domain/categories.js';
 import { PERMISSION_ICONS, usePermission } from '../../hooks/usePermission.js';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
+import { toggleCategory } from '../../utils/toggleCategory.js';
 import { Banner } from '../ui/Banner.jsx';
 import { SectionLabel } from '../ui/SectionLabel.jsx';
 import { SwitchRow } from '../ui/SwitchRow.jsx';
@@ -30,9 +31,9 @@ export function AlertSettings() {
   const { alertRadiusM, audioAlerts, alertCategories } = useAuth().profile;
   const updateSettings = useUpdateSettings();
 
-  function setCategoryEnabled(changedCategory, isEnabled) {
-    const isSelected = (category) => (category === changedCategory ? isEnabled : alertCategories.includes(category));
-    updateSettings({ alertCategories: HAZARD_CATEGORIES.filter(isSelected) });
+  function handleCategoryChange(category) {
+    const selection = { categories: HAZARD_CATEGORIES, selectedCategories: alertCategories };
+    updateSettings({ alertCategories: toggleCategory({ ...selection, category }) });
   }
 
   return (
@@ -59,7 +60,7 @@ export function AlertSettings() {
           iconColor={HAZARD_STYLES[category].color}
           title={t(`hazardFilter.${category}`)}
           isOn={alertCategories.includes(category)}
-          onChange={(isOn) => setCategoryEnabled(category, isOn)}
+          onChange={() => handleCategoryChange(category)}
         />
       ))}
       {alertCategories.length === 0 && <Banner icon="bell-off" tone="warning" message={t('alerts.noCategories')} />}

@@ -4,8 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useMapStore } from '../../context/MapContext.jsx';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useDriveState } from '../../hooks/useDriveState.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { findHazardsInRadius } from '../../utils/alertSelection.js';
+import { compareIds } from '../../utils/compareIds.js';
 import { getVehiclePose } from '../../utils/driveState.js';
 import { FLOATING_SHADOW } from '../../utils/theme.js';
 import { BaseMap } from '../map/BaseMap.jsx';
@@ -15,6 +17,8 @@ import { PinMarker } from '../map/PinMarker.jsx';
 import { Icon } from '../ui/Icon.jsx';
 
 const DRIVE_ZOOM = 16;
+/** Keeps a hazard at warning distance visible below the card on a small map. */
+const COMPACT_DRIVE_ZOOM = 15;
 /** The interval between fixes, so that the camera moves without a pause. */
 const CAMERA_DURATION_MS = 1000;
 /** Puts the vehicle in the lower part of the map, which leaves the rest for the road ahead. */
@@ -33,10 +37,9 @@ function HazardMarkers() {
 
   const hazards = routePasses ? [...new Set(routePasses.map(({ hazard }) => hazard))] : knownHazards;
   const nearestHazards = findHazardsInRadius(hazards, center, MARKER_RADIUS_M).slice(0, MAX_MARKER_COUNT);
-  // The native map needs its markers in a stable order.
   return nearestHazards
     .map(({ hazard }) => hazard)
-    .sort((first, second) => (first.id < second.id ? -1 : 1))
+    .sort(compareIds)
     .map((hazard) => <HazardMarker key={hazard.id} category={hazard.category} coordinate={hazard} />);
 }
 
@@ -49,6 +52,7 @@ export function DriveMap({ bottomInset }) {
   const route = useDriveState(({ drive }) => drive.route);
   const hasPose = useDriveState(({ drive }) => getVehiclePose(drive) !== null);
   const [initialCenter] = useState(() => route?.coordinates[0] ?? mapStore.getState().viewport.center);
+  const zoom = useIsCompactLayout() ? COMPACT_DRIVE_ZOOM : DRIVE_ZOOM;
   const mapRef = useRef(null);
   const visibleHeight = useWindowDimensions().height - bottomInset;
   const padding = { top: Math.round(visibleHeight * TOP_PADDING_RATIO), bottom: bottomInset };
@@ -64,13 +68,7 @@ export function DriveMap({ bottomInset }) {
 
   return (
     <>
-      <BaseMap
-        ref={mapRef}
-        initialCenter={initialCenter}
-        initialZoom={DRIVE_ZOOM}
-        padding={padding}
-        isInteractive={false}
-      >
+      <BaseMap ref={mapRef} initialCenter={initialCenter} initialZoom={zoom} padding={padding} isInteractive={false}>
         {route && <MapPolyline coordinates={route.coordinates} strokeColor={colors.accent} strokeWidth={9} />}
         {route && <PinMarker coordinate={route.coordinates.at(-1)} label={t('drive.destination')} />}
         <HazardMarkers />

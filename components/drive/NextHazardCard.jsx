@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/LanguageContext.jsx';
+import { useCategoryIconColor } from '../../hooks/useCategoryIconColor.js';
 import { useDriveState } from '../../hooks/useDriveState.js';
 import { WARNING_DISTANCE_M } from '../../utils/alertSelection.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
@@ -14,13 +15,14 @@ function HazardCard({ hazard, distanceM, titleKey, isWarning }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { color, icon } = HAZARD_STYLES[hazard.category];
+  const iconColor = useCategoryIconColor(color);
   const tone = isWarning ? 'white' : 'text';
   const surfaceClass = isWarning ? 'border-card/0 bg-[#00000026]' : 'border-border bg-card';
 
   return (
     <View accessible className="rounded-[32px]" style={[FLOATING_SHADOW, isWarning && { backgroundColor: color }]}>
       <View className={`min-h-28 flex-row items-center gap-4 rounded-[32px] border-2 px-5 py-3.5 ${surfaceClass}`}>
-        <Icon name={icon} size={64} tone="white" color={isWarning ? undefined : color} />
+        <Icon name={icon} size={64} tone="white" color={isWarning ? undefined : iconColor} />
         <View className="flex-1">
           <Text variant="display" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
             {formatDistance(distanceM)}
@@ -38,6 +40,7 @@ function FollowingHazardChip({ hazard, distanceM }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { color, icon } = HAZARD_STYLES[hazard.category];
+  const iconColor = useCategoryIconColor(color);
   return (
     <View
       accessible
@@ -45,7 +48,7 @@ function FollowingHazardChip({ hazard, distanceM }) {
       style={FLOATING_SHADOW}
     >
       <Text variant="chip">{t('drive.then')}</Text>
-      <Icon name={icon} size={18} color={color} />
+      <Icon name={icon} size={18} color={iconColor} />
       <Text variant="chip" className="shrink">
         {t('drive.hazardInDistance', {
           hazard: t(`speech.hazard.${hazard.category}`),

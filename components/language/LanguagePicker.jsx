@@ -24,10 +24,12 @@ export function LanguagePicker({ isGrid = false }) {
               role="radio"
               aria-checked={isSelected}
               onPress={() => changeLanguage(code)}
-              className={`min-h-14 grow flex-row items-center justify-between gap-2 rounded-2xl border-2 px-4 ${surfaceClass}`}
-              style={{ minWidth: isGrid ? '45%' : '100%' }}
+              className={`min-h-14 grow flex-row items-center justify-between rounded-2xl border-2 px-3.5 ${surfaceClass}`}
+              style={{ flexBasis: isGrid ? '45%' : '100%' }}
             >
-              <Text variant="strong">{nativeName}</Text>
+              <Text variant="strong" maxFontSizeMultiplier={isGrid ? 1.3 : 2}>
+                {nativeName}
+              </Text>
               <Icon
                 name={isSelected ? 'check-circle' : 'circle-outline'}
                 tone={isSelected ? 'accentText' : 'secondary'}

@@ -47,10 +47,10 @@ export function DataExport(screenProps) {
       ) : (
         <Text tone="secondary">{t('dataExport.intro')}</Text>
       )}
+      <Banner icon="lock-open-variant-outline" tone="warning" message={t('dataExport.warning')} />
       <Card>
         <IconList items={contents} />
       </Card>
-      <Banner icon="lock-open-variant-outline" tone="warning" message={t('dataExport.warning')} />
     </Screen>
   );
 }

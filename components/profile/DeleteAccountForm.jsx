@@ -34,6 +34,7 @@ export function DeleteAccountForm({ isDeleting, error, onDelete, ...screenProps 
         autoCapitalize="characters"
         autoCorrect={false}
         isLeftToRight
+        className="-mx-5 -mt-3 border-t-2 border-border px-5 pt-3"
       />
       <Button
         label={t('deleteAccount.submit')}

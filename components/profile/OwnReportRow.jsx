@@ -4,7 +4,7 @@ import { useFormat } from '../../context/LanguageContext.jsx';
 import { useShowOnMap } from '../../context/MapContext.jsx';
 import { isReportExpired } from '../../functions/src/domain/reports.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
-import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { Card } from '../ui/Card.jsx';
 import { IconTile } from '../ui/IconTile.jsx';
 import { PointsChip } from '../ui/PointsChip.jsx';
@@ -25,7 +25,7 @@ export function OwnReportRow({ report, nowMs }) {
       <View className="flex-1">
         <Text variant="strong">{t(`hazard.${report.category}`)}</Text>
         <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {report.address ?? isolateLeftToRight(formatCoordinate(report))}
+          {getLocationText(report)}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
           <Text variant="captionStrong" tone={STATUS_TONES[status]}>

@@ -18,7 +18,7 @@ function StatusLayout({ icon, title, message, children }) {
   return (
     <ScrollView contentContainerClassName="gap-3 px-5">
       <SheetHeader icon={icon} label={t('routes.title')} title={title} />
-      <Text tone="secondary" aria-live="polite">
+      <Text tone="secondary" aria-live="polite" maxFontSizeMultiplier={1.5}>
         {message}
       </Text>
       {children}

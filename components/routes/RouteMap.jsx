@@ -2,7 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MARKER_IMAGES } from '../../assets/markers/index.js';
 import { useMapState } from '../../context/MapContext.jsx';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { compareIds } from '../../utils/compareIds.js';
 import { STREET_ZOOM } from '../../utils/viewport.js';
 import { BaseMap } from '../map/BaseMap.jsx';
 import { HazardMarker } from '../map/HazardMarker.jsx';
@@ -18,9 +20,7 @@ const AVOIDED_HAZARD_OPACITY = 0.45;
 function selectMarkerHazards({ routes, selectedRoute, selectedHazard }) {
   if (!selectedRoute) return [];
   const routeHazards = [selectedRoute, ...routes].flatMap((route) => route.warnings.map(({ hazard }) => hazard));
-  return [...new Set([selectedHazard, ...routeHazards].filter(Boolean))]
-    .slice(0, MAX_MARKER_COUNT)
-    .sort((first, second) => (first.id < second.id ? -1 : 1));
+  return [...new Set([selectedHazard, ...routeHazards].filter(Boolean))].slice(0, MAX_MARKER_COUNT).sort(compareIds);
 }
 
 /** Draws the routes and their hazards, and keeps them, or `selectedHazard`, in view inside `padding`. */
@@ -37,6 +37,8 @@ export function RouteMap({
   const { colors } = useTheme();
   const viewport = useMapState((state) => state.viewport);
   const mapRef = useRef(null);
+  // On a small map, the markers of the other routes would cover the selected one.
+  const markedRoutes = useIsCompactLayout() ? [selectedRoute] : routes;
   const selectedRouteHazards = new Set(selectedRoute?.warnings.map(({ hazard }) => hazard));
 
   const moveCamera = useEffectEvent(() => {
@@ -67,7 +69,7 @@ export function RouteMap({
         <ImageMarker image={MARKER_IMAGES.location.origin} coordinate={origin} label={t('routes.origin.title')} />
       )}
       {destination && <PinMarker coordinate={destination} label={t('routes.destination.title')} />}
-      {selectMarkerHazards({ routes, selectedRoute, selectedHazard }).map((hazard) => (
+      {selectMarkerHazards({ routes: markedRoutes, selectedRoute, selectedHazard }).map((hazard) => (
         <HazardMarker
           key={hazard.id}
           category={hazard.category}

@@ -24,7 +24,7 @@ export function RoutePlanner({ initialDestination }) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   // With routes the height is fixed, so that choosing one moves neither the options nor the map.
-  const panelHeightClass = selectedRoute ? 'h-1/2' : 'max-h-[50%]';
+  const panelHeightClass = selectedRoute ? 'h-1/2' : 'max-h-[60%]';
   const selectionProps = { selectedRoute, selectedHazard, onSelectRoute: selectRoute, onSelectHazard: toggleHazard };
 
   function handleLocationSelect(location) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useLanguage } from '../../context/LanguageContext.jsx';
 import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '../../functions/src/domain/signIn.js';
+import { FieldError } from '../ui/FieldError.jsx';
 import { Text } from '../ui/Text.jsx';
 
 // iOS sends no touches to a view with an opacity of 0.01 or less.
@@ -47,11 +48,7 @@ export function CodeInput({ code, error, onChange }) {
           style={HIDDEN_INPUT_STYLE}
         />
       </View>
-      {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }

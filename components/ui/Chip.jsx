@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { useCategoryIconColor } from '../../hooks/useCategoryIconColor.js';
 import { FLOATING_SHADOW } from '../../utils/theme.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
@@ -8,17 +9,18 @@ import { Touchable } from './Touchable.jsx';
 export function Chip({ label, icon, iconColor, isSelected = false, isFloating = false, ...props }) {
   const surfaceClass = isSelected ? 'border-accent bg-accent' : 'border-border bg-card';
   const tone = isSelected ? 'white' : 'text';
+  const categoryColor = useCategoryIconColor(iconColor);
   return (
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
       hitSlop={4}
-      className={`min-h-10 flex-row items-center gap-1.5 rounded-full border px-3.5 ${surfaceClass}`}
+      className={`min-h-10 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5 ${surfaceClass}`}
       style={isFloating ? FLOATING_SHADOW : undefined}
       {...props}
     >
-      {icon && <Icon name={icon} size={18} tone={tone} color={isSelected ? undefined : iconColor} />}
-      <Text variant="chip" tone={tone}>
+      {icon && <Icon name={icon} size={18} tone={tone} color={isSelected ? undefined : categoryColor} />}
+      <Text variant="chip" tone={tone} className="shrink">
         {label}
       </Text>
     </Touchable>

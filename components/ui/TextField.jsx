@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useLanguage } from '../../context/LanguageContext.jsx';
 import { useTheme } from '../../hooks/useTheme.js';
+import { FieldError } from './FieldError.jsx';
 import { getFontFamily } from './fonts.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
@@ -73,11 +74,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {Boolean(hint) && !error && (
         <Text variant="caption" tone="secondary">
           {hint}

@@ -28,7 +28,7 @@ it('check 7: a hazard 300 m away fires one notification, which a new fix and a r
   await waitForNotification(await createTestReport({ category: 'accident', ...createCoordinate([0, 410]) }));
 
   expect(notificationsMock.shownNotifications).toMatchObject([
-    { title: 'Pothole nearby', body: expect.stringContaining('300 m away') },
+    { title: 'Pothole nearby', body: expect.stringContaining('300\u00a0m away') },
     { title: 'Accident nearby' },
   ]);
 });

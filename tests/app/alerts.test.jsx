@@ -24,7 +24,7 @@ describe('proximity alerts', () => {
 
     expect(await findNotification()).toMatchObject({
       title: '2 hazards nearby',
-      body: 'Nearest: Accident, 120 m away',
+      body: 'Nearest: Accident, 120\u00a0m away',
     });
   });
 

@@ -50,6 +50,11 @@ describe('on a route', () => {
     await emitDriveFixes(DESTINATION_POINT);
 
     expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+  });
+
+  it('lets the screen turn off after arrival', async () => {
+    await emitDriveFixes(DESTINATION_POINT);
+
     expect(isScreenKeptAwake()).toBe(false);
   });
 });

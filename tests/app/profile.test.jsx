@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { denyCameraPermission } from 'expo-camera';
 import { listFileUris } from 'expo-file-system';
 import { disableNetwork } from 'firebase/firestore';
@@ -59,12 +59,19 @@ describe('the Profile tab', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  it('leads a guest to the operator and the data credits', async () => {
+  it("leads a guest to the operator's contact", async () => {
     await renderApp({ path: '/profile' });
 
     await pressControl('Privacy notice');
+
     expect(await screen.findByText(services.operator.contact)).toBeOnTheScreen();
+  });
+
+  it('leads a guest to the data credits', async () => {
+    await renderApp({ path: '/profile' });
+
     await pressControl('About Agadar');
+
     expect(await screen.findByText('© OpenStreetMap contributors')).toBeOnTheScreen();
   });
 });
@@ -114,7 +121,10 @@ describe('settings', () => {
     await screen.findByText('Dilan');
     await disableNetwork(services.backend.firestore);
 
-    await pressControl(/Name on the leaderboard/, 'switch');
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    fireEvent.press(screen.getByRole('switch', { name: /Name on the leaderboard/ }));
+    jest.advanceTimersByTime(5000);
+    jest.useRealTimers();
 
     expect(await screen.findByText(/Agadar keeps trying while it stays open/)).toBeOnTheScreen();
   });

@@ -1,26 +1,27 @@
+import { abortCalls, pressButton, runSteps, waitForText } from '../sceneSteps.js';
+
 const TRIP_PATH = '/route-planner?lat=35.904059&lng=43.807663&name=Shifa%20Hospital';
 const TRIP_SCENE = { path: TRIP_PATH, login: 'driver', position: { lat: 35.8925, lng: 43.7905 } };
 
-function waitForText(key) {
-  return ({ page, t }) => page.getByText(t(key)).first().waitFor();
-}
-
-async function selectLastRoute({ page }) {
-  await page.getByRole('radio').last().click();
-}
+const waitForRoutes = ({ page }) => page.getByRole('radio').first().waitFor();
+const selectLastRoute = ({ page }) => page.getByRole('radio').last().click();
+const suspendRouteRequests = ({ page }) => page.route('**/api-findRoutes', () => {});
 
 export const scenes = [
+  { name: 'planner-guest', path: '/route-planner', prepare: waitForText('routes.signInMessage') },
   { name: 'planner-empty', path: '/route-planner', login: 'driver', prepare: waitForText('routes.introduction') },
-  { ...TRIP_SCENE, name: 'planner', prepare: ({ page }) => page.getByRole('radio').first().waitFor() },
+  { ...TRIP_SCENE, name: 'planner', prepare: waitForRoutes },
   {
     ...TRIP_SCENE,
     name: 'planner-loading',
-    async prepare({ page, t, pressControl }) {
-      await page.route('**/api-findRoutes', () => {});
-      await pressControl(t('routes.swap'));
-    },
+    prepare: runSteps(suspendRouteRequests, pressButton('routes.swap'), waitForText('routes.loading.message')),
   },
   { ...TRIP_SCENE, name: 'planner-warnings', prepare: selectLastRoute },
+  {
+    ...TRIP_SCENE,
+    name: 'planner-unreachable',
+    prepare: runSteps(abortCalls('findRoutes'), pressButton('routes.swap'), waitForText('errors.no_connection')),
+  },
   {
     ...TRIP_SCENE,
     name: 'planner-without-location',
