@@ -38,13 +38,13 @@ export function useHazardLayer({ bounds, zoom }) {
   const categories = selectedCategories.length > 0 ? selectedCategories : HAZARD_CATEGORIES;
 
   // Without a connection there are no counts, so the cached pins show at any zoom.
-  const loadsReports = !isHeatmapVisible && (zoom >= MIN_PIN_ZOOM || !isOnline);
-  const reportResult = useFilteredReports(loadsReports ? bounds : null, categories);
+  const shouldLoadReports = !isHeatmapVisible && (zoom >= MIN_PIN_ZOOM || !isOnline);
+  const reportResult = useFilteredReports(shouldLoadReports ? bounds : null, categories);
   // A truncated result holds one corner of the view, and the rest would look free of hazards.
-  const loadsCells = !loadsReports || (reportResult.isTruncated && zoom < MAX_ZOOM);
-  const cellResult = useFilteredCells(loadsCells ? bounds : null, categories);
-  const { status, retry } = loadsReports ? reportResult : cellResult;
-  const areaCells = loadsCells && !isHeatmapVisible ? cellResult.activeCells : NO_ITEMS;
+  const shouldLoadCells = !shouldLoadReports || (reportResult.isTruncated && zoom < MAX_ZOOM);
+  const cellResult = useFilteredCells(shouldLoadCells ? bounds : null, categories);
+  const { status, retry } = shouldLoadReports ? reportResult : cellResult;
+  const areaCells = shouldLoadCells && !isHeatmapVisible ? cellResult.activeCells : NO_ITEMS;
   const heatCells = isHeatmapVisible ? cellResult.cells : NO_ITEMS;
 
   // The cells lag by a few minutes, so a loaded report counts even while no pins are drawn.

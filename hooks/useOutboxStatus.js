@@ -3,8 +3,8 @@ import { useIsOnline } from '../context/ConnectivityContext.jsx';
 import { useFormat } from '../context/LanguageContext.jsx';
 import { useOutboxState } from '../context/OutboxContext.jsx';
 import { REPORT_RATE_LIMIT } from '../functions/src/domain/reports.js';
-import { useDuplicatePrompt } from './useDuplicatePrompt.js';
 import { MAX_ATTEMPT_COUNT } from '../utils/outboxItems.js';
+import { useDuplicatePrompt } from './useDuplicatePrompt.js';
 
 const STATUS_STYLES = {
   pending: { icon: 'clock-outline', tone: 'warning' },
@@ -34,8 +34,8 @@ export function useOutboxStatus() {
         item.lastError === 'daily_limit_reached' ? 'outbox.message.dailyLimit' : 'outbox.message.rateLimit';
       return t(messageKey, { limit: REPORT_RATE_LIMIT.maxEventCount, time: formatDateTime(item.nextAttemptAtMs) });
     }
-    if (item.lastError) return t([`errors.${item.lastError}`, 'errors.unknown']);
-    return getDuplicatePrompt(item.duplicate).message;
+    if (item.status === 'duplicate' && !item.lastError) return getDuplicatePrompt(item.duplicate).message;
+    return t([`errors.${item.lastError}`, 'errors.unknown']);
   }
 
   return function describeStatus(item) {

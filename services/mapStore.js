@@ -10,8 +10,8 @@ const MAX_LOADED_REPORT_COUNT = 2000;
 /** At most 1 MB. Android limits AsyncStorage to 6 MB, which the Outbox shares. */
 const MAX_STORED_REPORT_COUNT = 500;
 
-/** Until a position or a last area is known, the map spans Germany to Iraq. */
-const DEFAULT_VIEWPORT = estimateViewport({ center: { lat: 42, lng: 27 }, zoom: 3.5 });
+/** Until a position or a last area is known, the map spans Germany to Iraq, clear of its buttons. */
+const DEFAULT_VIEWPORT = estimateViewport({ center: { lat: 42, lng: 32 }, zoom: 3 });
 
 /**
  * Creates the map's store from the last session's viewport and reports, and stores their changes.

@@ -1,5 +1,6 @@
 import Supercluster from 'supercluster';
 import { getDistanceM } from '../functions/src/domain/geometry.js';
+import { compareIds } from './compareIds.js';
 import { MAX_ZOOM } from './viewport.js';
 
 /**
@@ -48,9 +49,7 @@ export function createClusterIndex(items, { radius, maxMarkerCount, getItemCount
       const getFeatures = (clusterZoom) => supercluster.getClusters([west, south, east, north], clusterZoom);
       let clusterZoom = Math.floor(zoom);
       while (clusterZoom > 0 && getFeatures(clusterZoom).length > maxMarkerCount) clusterZoom -= 1;
-      return getFeatures(clusterZoom)
-        .map(createMarker)
-        .sort((a, b) => (a.id < b.id ? -1 : 1));
+      return getFeatures(clusterZoom).map(createMarker).sort(compareIds);
     },
 
     getItems({ isCluster, clusterId, item }) {

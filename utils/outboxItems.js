@@ -35,7 +35,7 @@ export function createOutboxItem({ category, lat, lng, note = null, ...fields })
 }
 
 /** Returns whether the Outbox sends `item` without an action of the user. */
-function isScheduled(item) {
+export function isScheduled(item) {
   return item.status === 'pending' || item.status === 'limited';
 }
 

@@ -4,7 +4,7 @@ import { useFormat } from '../../context/LanguageContext.jsx';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useOutboxStatus } from '../../hooks/useOutboxStatus.js';
 import { HAZARD_STYLES } from '../../utils/categoryStyles.js';
-import { formatCoordinate, isolateLeftToRight } from '../../utils/coordinateText.js';
+import { getLocationText } from '../../utils/coordinateText.js';
 import { PhotoThumbnail } from '../newReport/PhotoThumbnail.jsx';
 import { Badge } from '../ui/Badge.jsx';
 import { Card } from '../ui/Card.jsx';
@@ -20,7 +20,7 @@ export function OutboxItemRow({ item }) {
   const describeStatus = useOutboxStatus();
   const { icon, tone, label, title, message } = describeStatus(item);
   const { category, note } = item.payload;
-  const locationText = item.address ?? isolateLeftToRight(formatCoordinate(item.payload));
+  const locationText = getLocationText({ ...item.payload, address: item.address });
 
   return (
     <Card className="gap-3">

@@ -20,10 +20,10 @@ afterEach(() => {
   globalThis.fetch = fetchWhileOnline;
 });
 
-async function renderWithItem(fields) {
+async function renderWithItem(fields, path = '/settings/outbox') {
   const report = { id: 'unsent', category: 'pothole_crack', ...SAMPLE_TOWN_CENTER, capturedAtMs: Date.now() };
   await writeJson(getOutboxKey(user.uid), { items: [createOutboxItem({ ...report, ...fields })] });
-  await renderApp({ user, path: '/settings/outbox' });
+  await renderApp({ user, path });
 }
 
 function shortenTimeouts({ backend }) {
@@ -43,6 +43,31 @@ it('closes the form, and counts one attempt after the timeout, when the server n
   await waitFor(async () => expect((await readJson(getOutboxKey(user.uid))).items).toMatchObject(expectedItems));
   expect(await screen.findByLabelText('Pending: Pothole')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send report' })).not.toBeOnTheScreen();
+});
+
+describe('a Pending pin', () => {
+  it('opens the Outbox', async () => {
+    await renderWithItem(FAILED_FIELDS, '/');
+
+    await pressControl('Pending: Pothole');
+
+    expect(await screen.findByRole('heading', { name: 'Unsent reports' })).toBeOnTheScreen();
+  });
+
+  it('follows the category filter', async () => {
+    await renderWithItem(FAILED_FIELDS, '/');
+    await screen.findByLabelText('Pending: Pothole');
+
+    await pressControl('Accidents');
+
+    await waitFor(() => expect(screen.queryByLabelText('Pending: Pothole')).not.toBeOnTheScreen());
+  });
+});
+
+it('says on the map that a report waits for a manual retry', async () => {
+  await renderWithItem(FAILED_FIELDS, '/');
+
+  expect(await screen.findByRole('button', { name: /Not sent/ })).toBeOnTheScreen();
 });
 
 it('shows why a report failed, and sends it on a manual retry', async () => {
