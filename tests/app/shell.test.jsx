@@ -3,7 +3,7 @@ import { requireNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
 import { locationMock } from 'expo-location';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
-import { listKeysWithPrefix, writeJson } from '../../services/storage.js';
+import { readJson, writeJson } from '../../services/storage.js';
 import { estimateViewport } from '../../utils/viewport.js';
 import { backend, createTestUser, getDocument } from '../support/backend.js';
 import { pressControl, renderApp, restartApp, setOnline } from '../support/renderApp.jsx';
@@ -110,16 +110,19 @@ it('says that there is no connection when the profile has never loaded', async (
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
 });
 
-it('erases the last map area, its reports and its places on sign-out', async () => {
-  const listMapKeys = async () => [...(await listKeysWithPrefix('map.')), ...(await listKeysWithPrefix('pois/'))];
-  await writeJson('map.viewport', estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 15 }));
-  await writeJson('map.reports', []);
-  await writeJson('pois/tile', { key: 'tile', pois: [] });
+it('erases the values that reveal where the user was on sign-out', async () => {
+  const storedValues = {
+    'map.viewport': estimateViewport({ center: SAMPLE_TOWN_CENTER, zoom: 15 }),
+    'map.reports': [],
+    'pois/tile': { key: 'tile', pois: [] },
+    'user/guest/recentSearches': [],
+  };
+  for (const [key, value] of Object.entries(storedValues)) await writeJson(key, value);
   await renderApp({ user: await createTestUser(), path: '/profile' });
   await pressControl('Sign out');
   await screen.findByText('Sign out?');
 
   await pressControl('Sign out');
 
-  await waitFor(async () => expect(await listMapKeys()).toEqual([]));
+  for (const key of Object.keys(storedValues)) await waitFor(async () => expect(await readJson(key)).toBeNull());
 });

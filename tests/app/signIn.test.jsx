@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { backend, createTestUser, listDocuments } from '../support/backend.js';
 import { pressControl, renderApp, restartApp, setOnline } from '../support/renderApp.jsx';
@@ -118,6 +118,16 @@ it('sends a new code after a minute', async () => {
   await enterText('6-digit code', await readSignInCode(email));
 
   expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+});
+
+it('opens one sign-in screen on a double tap', async () => {
+  await renderApp({ path: '/profile' });
+  const signInButton = await screen.findByRole('button', { name: 'Sign in' });
+
+  fireEvent.press(signInButton);
+  fireEvent.press(signInButton);
+
+  expect(await screen.findAllByText('Send code', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 describe("a guest's action", () => {
