@@ -5,6 +5,7 @@ import { listFileUris } from 'expo-file-system';
 import { signInWithCustomToken } from 'firebase/auth';
 import { SAMPLE_TOWN_CENTER } from '../../dev/sampleRegion/center.js';
 import { offsetCoordinate } from '../../functions/src/domain/geometry.js';
+import { REPORT_RATE_LIMIT } from '../../functions/src/domain/reports.js';
 import { endSession } from '../../services/session.js';
 import {
   backend,
@@ -23,14 +24,9 @@ import {
   rejectWithTimeout,
   startOutbox,
 } from '../support/outbox.js';
+import { recordRateLimitEvents } from '../support/rateLimits.js';
 import { createTestServices, services } from '../support/renderApp.jsx';
-import {
-  createTestReport,
-  fetchPhoto,
-  getImageMetadata,
-  installFakeMedia,
-  recordDailyReports,
-} from '../support/reports.js';
+import { createTestReport, fetchPhoto, getImageMetadata, installFakeMedia } from '../support/reports.js';
 
 const OTHER_COORDINATE = offsetCoordinate(SAMPLE_TOWN_CENTER, { northM: 500 });
 let user;
@@ -48,7 +44,7 @@ async function fileReport(fields) {
   return report;
 }
 
-function reconnect() {
+function simulateReconnect() {
   netInfoMock.setConnected(false);
   netInfoMock.setConnected(true);
   return outbox.syncItems();
@@ -129,7 +125,7 @@ describe('retries', () => {
     const report = await fileReport({ photoCount: 3 });
     expect(getOutboxItems()).toMatchObject([{ attempts: 1, lastError: 'photo_storage_unavailable' }]);
 
-    await reconnect();
+    await simulateReconnect();
 
     expect(await getPhotoWidths(report)).toEqual([64, 65, 66]);
     expect(mediaStore.files.size).toBe(3);
@@ -137,7 +133,7 @@ describe('retries', () => {
 });
 
 describe('at the daily limit', () => {
-  beforeEach(() => recordDailyReports(user, 20));
+  beforeEach(() => recordRateLimitEvents(user, REPORT_RATE_LIMIT, 20));
 
   it('an item waits without using an attempt', async () => {
     await fileReport();

@@ -66,9 +66,3 @@ export async function submitTestReport(user, fields = {}) {
     throw new Error(`submissionResult must be "created", received "${submissionResult}"`);
   return { id: submission.reportId, photoUrls };
 }
-
-/** Uses up `reportCount` of the user's daily reports at the server's current time. */
-export async function recordDailyReports(user, reportCount) {
-  const eventTimesMs = Array(reportCount).fill(backend.clock.getNowMs());
-  await backend.firestore.doc(`rateLimits/reports_${user.uid}`).set({ subject: user.uid, eventTimesMs });
-}
