@@ -3,6 +3,12 @@ import { SAMPLE_TOWN_CENTER } from '../../sampleRegion/center.js';
 
 const MEMBER_REPORT_PATH = '/report/seed-report-0';
 const DRIVER_REPORT_PATH = '/report/seed-report-3';
+const OUTSIDE_COVERAGE = { lat: 34, lng: 42 };
+
+/** No query range contains the empty `geohash`, so the server's answer leaves the report in the cache. */
+function createCachedReport(category) {
+  return { id: category, category, ...OUTSIDE_COVERAGE, geohash: '', createdAtMs: Date.now() };
+}
 
 async function waitForPins({ page, t }) {
   await page
@@ -46,10 +52,45 @@ export const scenes = [
     prepare: ({ page }) => page.getByTestId('map-view').getByRole('button').first().waitFor(),
   },
   {
+    name: 'map-first-launch',
+    path: '/',
+    permissions: { location: 'undetermined' },
+    prepare: ({ page, t }) => page.getByText(t('map.locationOff')).waitFor(),
+  },
+  {
+    name: 'map-no-matches',
+    path: '/',
+    position: OUTSIDE_COVERAGE,
+    async prepare({ page, t, pressControl }) {
+      await pressControl(t('hazardFilter.pothole_crack'));
+      await page.getByText(t('map.noMatches')).waitFor();
+      await page.getByText(t('layers.noData')).waitFor();
+    },
+  },
+  {
+    name: 'map-marker-list',
+    path: '/',
+    position: OUTSIDE_COVERAGE,
+    storage: { 'map.reports': ['pothole_crack', 'construction', 'poor_lighting'].map(createCachedReport) },
+    async prepare({ page, t }) {
+      await page.getByText(t('layers.noData')).waitFor();
+      await page.context().setOffline(true);
+      await page.getByTestId('map-view').getByRole('button').first().click();
+      await page.getByText(t('map.markerListTitle')).waitFor();
+    },
+  },
+  {
     name: 'map-empty',
     path: '/',
     login: 'driver',
     position: { lat: 35.9, lng: 43.822 },
+    prepare: ({ page, t }) => page.getByText(t('map.empty.title')).waitFor(),
+  },
+  {
+    name: 'map-empty-without-location',
+    path: '/',
+    permissions: { location: 'denied' },
+    storage: { 'map.viewport': estimateViewport({ center: OUTSIDE_COVERAGE, zoom: 16 }) },
     prepare: ({ page, t }) => page.getByText(t('map.empty.title')).waitFor(),
   },
   {
@@ -70,6 +111,24 @@ export const scenes = [
     prepare: createSheetWaiter('moderation.action.remove'),
   },
   {
+    name: 'report-voted',
+    path: MEMBER_REPORT_PATH,
+    login: 'driver',
+    async prepare({ page, t }) {
+      await page.getByRole('button', { name: t('common.share') }).waitFor();
+      // The request never reaches the server, so the scene stores no vote.
+      await page.route('**/api-castVote', () => {});
+      await page.locator('[aria-selected=false]:visible').last().click();
+      await page.getByText(t('report.ownVote.dismiss')).waitFor();
+    },
+  },
+  {
+    name: 'report-delete',
+    path: DRIVER_REPORT_PATH,
+    login: 'driver',
+    prepare: ({ t, pressControl }) => pressControl(t('common.delete')),
+  },
+  {
     name: 'report-flag',
     path: MEMBER_REPORT_PATH,
     login: 'driver',
@@ -84,7 +143,7 @@ export const scenes = [
   {
     name: 'report-photo',
     path: MEMBER_REPORT_PATH,
-    prepare: ({ t, pressControl }) => pressControl(t('report.photo.position', { number: 1, total: 2 })),
+    prepare: ({ page }) => page.locator('img[src*=getPhoto]').first().click(),
   },
   {
     name: 'report-missing',
