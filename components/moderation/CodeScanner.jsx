@@ -67,20 +67,21 @@ export function CodeScanner({ onScan }) {
 
   if (isScanning && isFocused) return <Viewfinder onScan={handleScan} onClose={() => setIsScanning(false)} />;
 
+  if (status === 'denied') {
+    return (
+      <Banner
+        icon="camera-off"
+        tone="warning"
+        message={t('codeCheck.cameraDenied')}
+        actionLabel={t('common.openSettings')}
+        onAction={openSystemSettings}
+      />
+    );
+  }
+
   return (
-    <>
-      {status === 'denied' && (
-        <Banner
-          icon="camera-off"
-          tone="warning"
-          message={t('codeCheck.cameraDenied')}
-          actionLabel={t('common.openSettings')}
-          onAction={openSystemSettings}
-        />
-      )}
-      <Card aria-label={t('codeCheck.scan')} onPress={startScanning} className="mt-2">
-        <StateView icon="qrcode-scan" title={t('codeCheck.scan')} message={t('codeCheck.scanHint')} />
-      </Card>
-    </>
+    <Card aria-label={t('codeCheck.scan')} onPress={startScanning} className="mt-2">
+      <StateView icon="qrcode-scan" title={t('codeCheck.scan')} message={t('codeCheck.scanHint')} />
+    </Card>
   );
 }

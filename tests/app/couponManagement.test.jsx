@@ -230,12 +230,13 @@ describe('check code', () => {
     expect(await screen.findByText('That QR code is not an Agadar coupon.')).toBeOnTheScreen();
   });
 
-  it('offers the settings when the camera is denied', async () => {
+  it('offers the settings instead of scanning when the camera is denied', async () => {
     denyCameraPermission();
 
     await openScreen('/moderation/check-code');
 
     expect(await screen.findByRole('button', { name: /Open settings/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Scan QR code' })).not.toBeOnTheScreen();
   });
 
   it('says beside the field that a code is unknown', async () => {
