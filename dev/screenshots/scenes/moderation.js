@@ -38,6 +38,12 @@ function checkRedemption(redemptionId) {
   return runSteps(submitStoredCode, waitForText('codeCheck.issuedAt'));
 }
 
+/** The preview loads marker images over the network; the phone bundles them. */
+async function waitForImages({ page, t }) {
+  await page.getByAltText(t('hazard.construction')).first().waitFor();
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+}
+
 const waitForQueue = waitForText('moderation.oldestFirst');
 
 export const scenes = [
@@ -80,7 +86,12 @@ export const scenes = [
   createScene('check-code-expired', CHECK_CODE_PATH, [createEndedCodes, checkRedemption('scene-expired-code')]),
   createScene('check-code-cancelled', CHECK_CODE_PATH, [createEndedCodes, checkRedemption('scene-cancelled-code')]),
 
-  createScene('moderation-offline', '/moderation', [waitForQueue, setOffline(), waitForText('moderation.offline')]),
+  createScene('moderation-offline', '/moderation', [
+    waitForQueue,
+    waitForImages,
+    setOffline(),
+    waitForText('moderation.offline'),
+  ]),
   createScene('moderation-queue-error', '/profile', [
     waitForText('profile.moderationHint'),
     setOffline(),
