@@ -55,6 +55,8 @@ function createPhoneProject(platform, directories) {
 const nodeProject = {
   ...baseProject,
   displayName: 'node',
+  // A global lookup in the sandbox is slow, and the geometry tests make millions of them.
+  sandboxInjectedGlobals: ['Math'],
   roots: ['functions', 'rules', 'utils', 'scripts', 'dev', 'locales'].map(
     (directory) => `<rootDir>/tests/${directory}`,
   ),
