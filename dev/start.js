@@ -1,10 +1,13 @@
+import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
-import { lanNetwork } from 'lan-network';
 import { coordinateSchema } from '../functions/src/domain/commonSchemas.js';
 import { LOOPBACK_HOST } from './emulators/addresses.js';
 import { runWithEmulators } from './emulators/runWithEmulators.js';
 import { linkDevRegions } from './linkDevRegions.js';
 import { SAMPLE_TOWN_CENTER } from './sampleRegion/center.js';
+
+// Expo finds Metro's address with this package, which has no ES module entry.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 function parseCoordinate(text) {
   const [lat, lng] = text.split(',').map(parseFloat);
