@@ -68,6 +68,8 @@ const nodeProject = {
 
 export default {
   testTimeout: 300_000,
+  // Each screen test file leaves its modules in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     nodeProject,
     createPhoneProject('android', ['acceptance', 'app', 'components', 'hooks', 'context', 'services']),

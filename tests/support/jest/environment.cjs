@@ -9,6 +9,7 @@ process.env.FIREBASE_DEBUG_FEATURES = JSON.stringify({ skipTokenVerification: tr
 /** Gives tests `testHost`, their access to the Jest worker's own Node context. */
 module.exports = class HostEnvironment extends TestEnvironment {
   #timeouts = [];
+  #isTornDown = false;
 
   constructor(config, context) {
     super(config, context);
@@ -20,13 +21,15 @@ module.exports = class HostEnvironment extends TestEnvironment {
     };
     this.global.setTimeout = (...timeoutArguments) => {
       const timeout = setTimeout(...timeoutArguments);
-      this.#timeouts.push(timeout);
+      if (this.#isTornDown) clearTimeout(timeout);
+      else this.#timeouts.push(timeout);
       return timeout;
     };
   }
 
   /** SWR and Firebase Auth never cancel their retry and network timeouts, which would keep the worker alive. */
   teardown() {
+    this.#isTornDown = true;
     this.#timeouts.forEach(clearTimeout);
     return super.teardown();
   }
