@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore';
 import { convertSnapshot } from './firestoreRecords.js';
 
-export const OWN_REPORTS_PAGE_SIZE = 20;
+const OWN_REPORTS_PAGE_SIZE = 20;
 
 function createOwnReportsQuery(firestore, uid, ...constraints) {
   return query(collection(firestore, 'reports'), where('authorId', '==', uid), ...constraints);

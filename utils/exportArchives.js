@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 
 /** JSZip holds an archive's content and its output in memory at once, so this bounds the export's peak memory. */
-export const MAX_ARCHIVE_PHOTO_BYTES = 50_000_000;
+const MAX_ARCHIVE_PHOTO_BYTES = 50_000_000;
 
 /** Returns `{ url, path }` for each photo: those of reports, and uploads that have not become a report. */
 export function listExportPhotos({ reports, photoUploads }) {

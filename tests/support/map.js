@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { fromLatLng, toLatLng } from '../../utils/viewport.js';
 
 /** Returns the topmost map: a modal's map follows that of the screen beneath it. */
-export function getMapView() {
+function getMapView() {
   return screen.getAllByTestId('map-view').at(-1);
 }
 
