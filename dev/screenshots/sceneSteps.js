@@ -2,7 +2,7 @@
 
 /** Returns a `prepare` function that runs `steps` in order. */
 export function runSteps(...steps) {
-  return async function prepare(context) {
+  return async function prepareScene(context) {
     for (const step of steps) await step(context);
   };
 }
